@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+
+import { classAqlEntries } from '../inspection/inspection';
+import { AQLS, INSPECTION_TYPES, LEVELS } from '../sampling/parameters';
+import { createIntegerSchema, timestampSchema } from '../schemaFields';
+
+export const settingsSchema = v.object({
+  inspectorName: v.string(),
+  company: v.string(),
+  contact: v.string(),
+  logo: v.nullable(
+    v.object({
+      dataUri: v.pipe(v.string(), v.regex(/^data:image\/png;base64,[A-Za-z0-9+/=]+$/)),
+      width: createIntegerSchema(1),
+      height: createIntegerSchema(1),
+    }),
+  ),
+  paperSize: v.picklist(['a4', 'letter']),
+  /** The starting values of a new inspection. */
+  defaultPlan: v.object({ level: v.picklist(LEVELS), ...classAqlEntries }),
+  calculatorInputs: v.object({
+    lotSizeText: v.string(),
+    level: v.picklist(LEVELS),
+    aql: v.picklist(AQLS),
+    inspectionType: v.picklist(INSPECTION_TYPES),
+  }),
+  lastBackupAt: v.nullable(timestampSchema),
+  backupReminderDismissedAt: v.nullable(timestampSchema),
+});
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  inspectorName: '',
+  company: '',
+  contact: '',
+  logo: null,
+  paperSize: 'a4',
+  defaultPlan: { level: 'II', aqlCritical: 'zero', aqlMajor: '2.5', aqlMinor: '4.0' },
+  calculatorInputs: { lotSizeText: '', level: 'II', aql: '2.5', inspectionType: 'normal' },
+  lastBackupAt: null,
+  backupReminderDismissedAt: null,
+};
