@@ -1,0 +1,6 @@
+import { parseWholeNumber, type WholeNumberResult } from '../text/wholeNumber';
+import { MAX_LOT_SIZE, MIN_LOT_SIZE } from './parameters';
+
+export function parseLotSize(text: string): WholeNumberResult {
+  return parseWholeNumber(text, { min: MIN_LOT_SIZE, max: MAX_LOT_SIZE });
+}
