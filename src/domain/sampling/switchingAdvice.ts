@@ -1,0 +1,119 @@
+import type { Inspection } from '../inspection/inspection';
+import { getVerdict } from '../inspection/verdict';
+import { normalizeSearchText } from '../text/searchText';
+import type { InspectionType } from './parameters';
+
+export type SwitchingRule =
+  | 'normalToTightened'
+  | 'normalToReduced'
+  | 'tightenedToNormal'
+  | 'stayTightened'
+  | 'discontinue'
+  | 'reducedRejected'
+  | 'reducedInGap';
+
+export interface SeriesLot {
+  inspection: Inspection;
+  /** 'inGap' is a lot accepted on a reduced plan with a count between Ac and Re. */
+  result: 'accepted' | 'inGap' | 'rejected';
+}
+
+export interface SwitchingAdvice {
+  rule: SwitchingRule;
+  /** The type for the next lot. After 'discontinue', inspection resumes on tightened. */
+  inspectionType: InspectionType;
+  /** The lots that meet the rule, newest first. */
+  lots: SeriesLot[];
+}
+
+export interface NextLot {
+  supplier: string;
+  inspectionDate: string;
+}
+
+function getSeriesLot(inspection: Inspection): SeriesLot {
+  const { outcome, classResults } = getVerdict(inspection);
+  if (outcome === 'reject') return { inspection, result: 'rejected' };
+  const isInGap = classResults.some(({ state }) => state === 'inGap');
+  return { inspection, result: isInGap ? 'inGap' : 'accepted' };
+}
+
+/** Returns the supplier's original inspections up to the date of `nextLot`, newest first. */
+function getSeries(inspections: readonly Inspection[], nextLot: NextLot): Inspection[] {
+  const supplierKey = normalizeSearchText(nextLot.supplier);
+  if (supplierKey === '') return [];
+  const series = inspections.filter(
+    ({ status, earlierInspection, inspectionDate, supplier }) =>
+      status === 'completed' &&
+      earlierInspection === null &&
+      inspectionDate <= nextLot.inspectionDate &&
+      normalizeSearchText(supplier) === supplierKey,
+  );
+  // A restored copy and the record that it was kept beside are one lot.
+  const ids = new Set(series.map(({ id }) => id));
+  return series
+    .filter(({ restoredFrom }) => !restoredFrom || !ids.has(restoredFrom.inspectionId))
+    .sort(compareNewestFirst);
+}
+
+function compareNewestFirst(first: Inspection, second: Inspection): number {
+  return (
+    second.inspectionDate.localeCompare(first.inspectionDate) ||
+    second.createdAt.localeCompare(first.createdAt)
+  );
+}
+
+function isRejected({ result }: SeriesLot): boolean {
+  return result === 'rejected';
+}
+
+function hasAcceptedStreak(run: SeriesLot[], lotCount: number): boolean {
+  return run.length >= lotCount && !run.slice(0, lotCount).some(isRejected);
+}
+
+function getNormalAdvice(run: SeriesLot[]): SwitchingAdvice | null {
+  const recentLots = run.slice(0, 5);
+  if (recentLots.filter(isRejected).length >= 2) {
+    return { rule: 'normalToTightened', inspectionType: 'tightened', lots: recentLots };
+  }
+  if (hasAcceptedStreak(run, 10)) {
+    return { rule: 'normalToReduced', inspectionType: 'reduced', lots: run.slice(0, 10) };
+  }
+  return null;
+}
+
+function getTightenedAdvice(run: SeriesLot[]): SwitchingAdvice {
+  if (hasAcceptedStreak(run, 5)) {
+    return { rule: 'tightenedToNormal', inspectionType: 'normal', lots: run.slice(0, 5) };
+  }
+  const rejectedLots = run.filter(isRejected);
+  if (rejectedLots.length >= 5) {
+    return { rule: 'discontinue', inspectionType: 'tightened', lots: rejectedLots.slice(0, 5) };
+  }
+  return { rule: 'stayTightened', inspectionType: 'tightened', lots: run.slice(0, 5) };
+}
+
+function getReducedAdvice([lastLot]: SeriesLot[]): SwitchingAdvice | null {
+  if (!lastLot || lastLot.result === 'accepted') return null;
+  const rule = isRejected(lastLot) ? 'reducedRejected' : 'reducedInGap';
+  return { rule, inspectionType: 'normal', lots: [lastLot] };
+}
+
+const ADVICE_FUNCTIONS: Record<InspectionType, (run: SeriesLot[]) => SwitchingAdvice | null> = {
+  normal: getNormalAdvice,
+  tightened: getTightenedAdvice,
+  reduced: getReducedAdvice,
+};
+
+/** Applies the Z1.4 switching rules to the supplier's latest run of lots of one inspection type. */
+export function getSwitchingAdvice(
+  inspections: readonly Inspection[],
+  nextLot: NextLot,
+): SwitchingAdvice | null {
+  const series = getSeries(inspections, nextLot);
+  const currentType = series[0]?.inspectionType;
+  if (!currentType) return null;
+  const runEndIndex = series.findIndex(({ inspectionType }) => inspectionType !== currentType);
+  const run = runEndIndex === -1 ? series : series.slice(0, runEndIndex);
+  return ADVICE_FUNCTIONS[currentType](run.map(getSeriesLot));
+}
