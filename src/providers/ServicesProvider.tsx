@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { Services } from '../services/types';
+
+export const ServicesProvider = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesProvider);
+  if (!services) throw new Error('useServices requires a ServicesProvider ancestor');
+  return services;
+}
