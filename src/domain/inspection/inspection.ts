@@ -43,7 +43,7 @@ const inspectionHeaderSchema = v.object({
 export type InspectionHeader = v.InferOutput<typeof inspectionHeaderSchema>;
 
 /** Copies the earlier findings, so that they outlive a change to or deletion of their record. */
-const earlierInspectionSchema = v.object({
+export const earlierInspectionSchema = v.object({
   inspectionId: idSchema,
   reportNumber: v.string(),
   inspectionDate: calendarDateSchema,

@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+
+import { defectFormSchema } from '../inspection/defectForm';
+import type { Inspection } from '../inspection/inspection';
+import { inspectionFormSchema } from '../inspection/inspectionForm';
+import { MAX_GENERAL_PHOTO_COUNT, MAX_PHOTO_COUNT } from '../inspection/limits';
+import { photoSchema, photoSourceSchema } from '../photo/photo';
+import { idSchema, timestampSchema } from '../schemaFields';
+
+/** Captions belong to the photos, so this form has no values of its own. */
+const photosFormSchema = v.object({ kind: v.literal('photos'), values: v.object({}) });
+
+const editorFormSchema = v.variant('kind', [
+  inspectionFormSchema,
+  defectFormSchema,
+  photosFormSchema,
+]);
+export type EditorForm = v.InferOutput<typeof editorFormSchema>;
+
+/** The picker's unprocessed copy in the cache. */
+const pickedImageSchema = v.object({
+  uri: v.string(),
+  source: photoSourceSchema,
+  pickedAt: timestampSchema,
+});
+export type PickedImage = v.InferOutput<typeof pickedImageSchema>;
+
+/** An unsaved form, persisted so that it survives the death of the process. */
+export const editorSnapshotSchema = v.object({
+  id: idSchema,
+  /** For a new inspection, the id that it will have. */
+  inspectionId: idSchema,
+  form: editorFormSchema,
+  photos: v.array(photoSchema),
+  /** Picked, but not yet resized and stored. */
+  pendingImages: v.array(pickedImageSchema),
+  /** Non-null while the camera or the gallery is open. */
+  openPicker: v.nullable(photoSourceSchema),
+});
+export type EditorSnapshot = v.InferOutput<typeof editorSnapshotSchema>;
+
+export function getPhotoLimit(form: EditorForm): number {
+  return form.kind === 'photos' ? MAX_GENERAL_PHOTO_COUNT : MAX_PHOTO_COUNT;
+}
+
+/** `inspection` is the record with the snapshot's `inspectionId`, if there is one. */
+export function canResumeEditor(
+  { form }: EditorSnapshot,
+  inspection: Inspection | undefined,
+): boolean {
+  return inspection ? inspection.status === 'draft' : form.kind === 'inspection';
+}

@@ -1,0 +1,21 @@
+import { formatByteCount } from '../text/numbers';
+import type { Inspection } from './inspection';
+import { MAX_DEFECT_COUNT, MAX_RECORD_BYTE_COUNT } from './limits';
+
+export const REFUSAL_MESSAGES = {
+  notFound: 'This inspection is no longer on this phone.',
+  readOnly: 'This inspection is completed. Reopen it to make changes.',
+  unclassifiedDefects: 'Classify all defects first',
+  defectLimit: `An inspection holds up to ${MAX_DEFECT_COUNT} defects. Add to the quantity of a saved defect instead.`,
+  sizeLimit: `An inspection holds up to ${formatByteCount(MAX_RECORD_BYTE_COUNT)} of text. Shorten some notes, then save again.`,
+};
+
+/** The reason why a change is not allowed. */
+export type Refusal = keyof typeof REFUSAL_MESSAGES;
+
+/** A pure change. `now` is a UTC timestamp. */
+export type InspectionEdit = (inspection: Inspection, now: string) => Inspection | Refusal;
+
+export function isRefusal(result: unknown): result is Refusal {
+  return typeof result === 'string' && result in REFUSAL_MESSAGES;
+}

@@ -1,0 +1,39 @@
+import { REPORT_DIRECTORY } from '../domain/inspection/reportExport';
+import { PHOTO_DIRECTORY } from '../domain/photo/photo';
+import type { FileSystem } from '../services/types';
+import type { ManagedFiles } from './managedFiles';
+import { moveToRecoveredFiles } from './recoveredFiles';
+import type { Repository } from './repository';
+
+interface SweepRequest {
+  fileSystem: FileSystem;
+  managedFiles: ManagedFiles;
+  repository: Repository;
+  /** The files of every stored record and snapshot, as they were loaded. */
+  referencedFilePaths: ReadonlySet<string>;
+  hasMarker: boolean;
+}
+
+/**
+ * Removes the photo and report files that nothing references. Call it only if every stored record
+ * and snapshot has loaded. Without the marker the store may have been lost, so the files are moved
+ * to the recovery directory instead of deleted.
+ */
+export async function sweepOrphanedFiles({
+  fileSystem,
+  managedFiles,
+  repository,
+  referencedFilePaths,
+  hasMarker,
+}: SweepRequest): Promise<void> {
+  for (const directory of [PHOTO_DIRECTORY, REPORT_DIRECTORY]) {
+    for (const fileName of await fileSystem.listFileNames(managedFiles.getUri(directory))) {
+      const filePath = directory + fileName;
+      if (referencedFilePaths.has(filePath) || managedFiles.isCreatedSinceLaunch(filePath))
+        continue;
+      if (!hasMarker) await moveToRecoveredFiles(fileSystem, filePath);
+      await managedFiles.deleteFile(filePath);
+    }
+  }
+  if (!hasMarker) await repository.writeMarker();
+}

@@ -1,0 +1,46 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { EditorSnapshot } from '../domain/editor/editorSnapshot';
+import type { Inspection } from '../domain/inspection/inspection';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
+import type { EditorSession } from './editor/editorSession';
+
+export interface AppState {
+  /** While 'partial', the newest inspections are shown and can be saved; the rest are loading. */
+  loadStatus: 'loading' | 'partial' | 'complete' | 'failed';
+  /** In list order. */
+  inspections: readonly Inspection[];
+  settings: Settings;
+  /** The open form. */
+  editor: EditorSession | null;
+  /** Forms that a kill or a crash interrupted and that are not open, newest first. */
+  unfinishedEditors: readonly EditorSnapshot[];
+  /** Stored values that did not load. They are never overwritten. */
+  unreadableInspectionIds: readonly string[];
+  unreadableSnapshotCount: number;
+  hasUnreadableSettings: boolean;
+  /** True while a change exists only in memory. */
+  hasFailedWrites: boolean;
+  isLowOnSpace: boolean;
+  recoveredFileNames: readonly string[];
+}
+
+export type AppStateStore = StoreApi<AppState>;
+
+export const INITIAL_STATE: AppState = {
+  loadStatus: 'loading',
+  inspections: [],
+  settings: DEFAULT_SETTINGS,
+  editor: null,
+  unfinishedEditors: [],
+  unreadableInspectionIds: [],
+  unreadableSnapshotCount: 0,
+  hasUnreadableSettings: false,
+  hasFailedWrites: false,
+  isLowOnSpace: false,
+  recoveredFileNames: [],
+};
+
+export function findInspection(state: AppState, inspectionId: string): Inspection | undefined {
+  return state.inspections.find(({ id }) => id === inspectionId);
+}

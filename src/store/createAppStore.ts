@@ -1,0 +1,33 @@
+import type { Services } from '../services/types';
+import type { AppStateStore } from './appState';
+import { createEditorActions, type EditorActions } from './editor/editorActions';
+import { createFileActions, type FileActions } from './fileActions';
+import { createInspectionActions, type InspectionActions } from './inspectionActions';
+import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
+import { createSettingsActions, type SettingsActions } from './settingsActions';
+import { createStoreContext } from './storeContext';
+
+export type Actions = EditorActions &
+  FileActions &
+  InspectionActions &
+  LifecycleActions &
+  SettingsActions;
+
+export interface AppStore {
+  state: AppStateStore;
+  actions: Actions;
+}
+
+export function createAppStore(services: Services): AppStore {
+  const context = createStoreContext(services);
+  return {
+    state: context.state,
+    actions: {
+      ...createEditorActions(context),
+      ...createFileActions(context),
+      ...createInspectionActions(context),
+      ...createLifecycleActions(context),
+      ...createSettingsActions(context),
+    },
+  };
+}

@@ -1,0 +1,162 @@
+import { v7 as createId } from 'uuid';
+
+import {
+  canResumeEditor,
+  type EditorForm,
+  type EditorSnapshot,
+} from '../../domain/editor/editorSnapshot';
+import type { Inspection } from '../../domain/inspection/inspection';
+import { isRefusal, type Refusal } from '../../domain/inspection/refusal';
+import type { Photo } from '../../domain/photo/photo';
+import { isWithinSizeLimit, type Repository } from '../../storage/repository';
+import type { AppStateStore } from '../appState';
+import type { ChangeResult, Records } from '../records';
+import type { RecordWriter } from '../recordWriter';
+import type { WriteQueue } from '../writeQueue';
+import type { EditorAccess } from './editorAccess';
+import {
+  createEditorSession,
+  getEditorSnapshot,
+  isEditorDirty,
+  type EditorSession,
+} from './editorSession';
+import type { PhotoImports } from './photoImports';
+
+export type EditorKind = EditorForm['kind'];
+export type EditorSessionOf<Kind extends EditorKind> = EditorSession<
+  Extract<EditorForm, { kind: Kind }>
+>;
+
+/**
+ * The editor closes only on 'saved' and 'unwritten'. 'ignored' is a repeated tap; 'photoFailed'
+ * means that a photo failed to import after Save was tapped, and the form now shows why.
+ */
+export type EditorSaveResult = ChangeResult | 'ignored' | 'photoFailed';
+
+export interface EditorLifecycle {
+  /** Returns false if the camera or gallery of another editor is open, as on a double tap. */
+  openEditor(inspectionId: string, form: EditorForm, photos?: Photo[]): boolean;
+  /** Opens an unfinished editor. Returns false if it cannot be applied to its inspection. */
+  resumeEditor(editorId: string): boolean;
+  /** Waits for pending photos, stores the result of `getEdited` and closes the editor. */
+  saveEditor<Kind extends EditorKind>(
+    kind: Kind,
+    getEdited: (session: EditorSessionOf<Kind>) => Inspection | Refusal,
+  ): Promise<EditorSaveResult>;
+  discardEditor(): void;
+  /** Closes the editor, keeping it among the unfinished ones if it has changes. */
+  suspendEditor(): void;
+  discardUnfinishedEditor(editorId: string): void;
+}
+
+interface Dependencies {
+  state: AppStateStore;
+  repository: Repository;
+  writeQueue: WriteQueue;
+  recordWriter: RecordWriter;
+  records: Records;
+  editorAccess: EditorAccess;
+  photoImports: PhotoImports;
+}
+
+export function isEditorOfKind<Kind extends EditorKind>(
+  session: EditorSession | null,
+  kind: Kind,
+): session is EditorSessionOf<Kind> {
+  return session?.form.kind === kind;
+}
+
+export function createEditorLifecycle({
+  state,
+  repository,
+  writeQueue,
+  recordWriter,
+  records,
+  editorAccess,
+  photoImports,
+}: Dependencies): EditorLifecycle {
+  const { getSession, updateSession, writeSnapshot, closeSession, releaseSnapshot } = editorAccess;
+
+  const findUnfinishedEditor = (editorId: string): EditorSnapshot | undefined =>
+    state.getState().unfinishedEditors.find(({ id }) => id === editorId);
+
+  function discardEditor(): void {
+    const session = getSession();
+    if (!session) return;
+    closeSession(session);
+    void recordWriter.collectGarbage(session.inspectionId);
+    // Clears a failed snapshot write, which no longer has anything to write.
+    void writeQueue.retryFailedWrites();
+  }
+
+  function suspendEditor(): void {
+    const session = getSession();
+    if (!session || !isEditorDirty(session)) return discardEditor();
+    state.setState(({ unfinishedEditors }) => ({
+      editor: null,
+      unfinishedEditors: [getEditorSnapshot(session), ...unfinishedEditors],
+    }));
+    void writeSnapshot(session.id);
+  }
+
+  async function storeAndClose(session: EditorSession, edited: Inspection): Promise<ChangeResult> {
+    closeSession(session);
+    const result = await records.putInspection(edited);
+    if (result === 'unwritten') {
+      // The snapshot is smaller than the record and may still fit, to survive a kill.
+      await writeQueue.enqueueCleanup(async () => {
+        if (recordWriter.isUnwritten(edited.id)) {
+          await repository.writeSnapshot(getEditorSnapshot(session));
+        }
+      });
+    }
+    return result;
+  }
+
+  return {
+    openEditor(inspectionId, form, photos = []) {
+      if (getSession()?.openPicker) return false;
+      suspendEditor();
+      const snapshot = { id: createId(), inspectionId, form, photos };
+      state.setState({
+        editor: createEditorSession({ ...snapshot, pendingImages: [], openPicker: null }, false),
+      });
+      return true;
+    },
+    resumeEditor(editorId) {
+      const snapshot = findUnfinishedEditor(editorId);
+      if (!snapshot || !canResumeEditor(snapshot, records.getInspection(snapshot.inspectionId))) {
+        return false;
+      }
+      suspendEditor();
+      state.setState(({ unfinishedEditors }) => ({
+        editor: createEditorSession({ ...snapshot, pendingImages: [] }, true),
+        unfinishedEditors: unfinishedEditors.filter(({ id }) => id !== editorId),
+      }));
+      photoImports.startImports(editorId, snapshot.pendingImages);
+      return true;
+    },
+    async saveEditor(kind, getEdited) {
+      const tappedSession = getSession();
+      if (!tappedSession || tappedSession.isSaving) return 'ignored';
+      updateSession(tappedSession.id, () => ({ isSaving: true }));
+      await photoImports.waitForImports();
+      updateSession(tappedSession.id, () => ({ isSaving: false }));
+
+      const session = getSession(tappedSession.id);
+      if (!isEditorOfKind(session, kind)) return 'ignored';
+      if (session.failedImages.length > tappedSession.failedImages.length) return 'photoFailed';
+      const edited = getEdited(session);
+      if (isRefusal(edited)) return edited;
+      return isWithinSizeLimit(edited) ? storeAndClose(session, edited) : 'sizeLimit';
+    },
+    discardEditor,
+    suspendEditor,
+    discardUnfinishedEditor(editorId) {
+      const snapshot = findUnfinishedEditor(editorId);
+      if (!snapshot) return;
+      releaseSnapshot(snapshot);
+      void recordWriter.collectGarbage(snapshot.inspectionId);
+    },
+  };
+}
