@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../providers/ServicesProvider';
+import { radius, spacing, useTheme, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChoiceButtonsProps<Value extends string> {
+  /** The accessible name of the group. Wrap the control in a `Field` to draw a label. */
+  label: string;
+  options: readonly { value: Value; label: string; tone: Tone }[];
+  value: Value | null;
+  /** Also called for a press on the selected option. */
+  onChange: (value: Value) => void;
+  isDisabled?: boolean;
+}
+
+export function ChoiceButtons<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
+}: ChoiceButtonsProps<Value>): ReactElement {
+  const { tones } = useTheme();
+  const { haptics } = useServices();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const { color } = tones[option.tone];
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => {
+              haptics.playEffect('selection');
+              onChange(option.value);
+            }}
+            style={[
+              styles.button,
+              { borderColor: color },
+              isSelected && { backgroundColor: color },
+            ]}
+          >
+            {isSelected && <Icon name="checkmark" size={16} tone="onTone" />}
+            <AppText weight="semibold" tone={isSelected ? 'onTone' : option.tone}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Equal widths while the labels fit; with large text a button grows and the row wraps.
+  button: {
+    flexGrow: 1,
+    minWidth: '30%',
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: 2,
+    borderWidth: 1.5,
+    borderRadius: radius.button,
+  },
+});

@@ -1,0 +1,110 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, sizes, spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called for Close, the backdrop, a swipe down and Android's back button. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}
+
+// The library's own background and handle are announced as sliders.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function Handle(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.indicator, { backgroundColor: colors.border }]} />
+    </View>
+  );
+}
+
+/** Mounted only while open, so the library is never asked to dismiss a closed sheet. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  message,
+  children,
+}: SheetProps & { children: ReactNode }): ReactElement | null {
+  const { top, bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  if (!isOpen) return null;
+  return (
+    <Overlay label={title} onRequestClose={onClose}>
+      <BottomSheet
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        topInset={top + spacing.xl}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={onClose}
+        style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
+      >
+        <BottomSheetScrollView>
+          <View style={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
+            <View>
+              <View style={styles.titleRow}>
+                <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
+              </View>
+              {message ? <AppText tone="secondary">{message}</AppText> : null}
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingVertical: spacing.sm },
+  indicator: { width: 40, height: 4, borderRadius: radius.full },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type HomeTabParamList = {
+  Inspections: undefined;
+  Calculator: undefined;
+};
+
+/** Editors take no parameters: the open form is `state.editor`. */
+export type RootStackParamList = {
+  Home: NavigatorScreenParams<HomeTabParamList> | undefined;
+  InspectionDetail: { inspectionId: string };
+  InspectionEditor: undefined;
+  DefectEditor: undefined;
+  CheckEditor: undefined;
+  PhotosEditor: undefined;
+  RemarksEditor: undefined;
+  SignOff: undefined;
+  Report: { inspectionId: string };
+  SamplingTable: undefined;
+  Settings: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  RecoveredPhotos: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
