@@ -11,7 +11,8 @@ export type RootStackParamList = {
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   InspectionDetail: { inspectionId: string };
   InspectionEditor: undefined;
-  DefectEditor: undefined;
+  /** With parameters, the read-only view of a completed inspection's defect. */
+  DefectEditor: { inspectionId: string; defectId: string } | undefined;
   CheckEditor: undefined;
   PhotosEditor: undefined;
   RemarksEditor: undefined;

@@ -1,5 +1,6 @@
 import type { Services } from '../services/types';
 import type { AppStateStore } from './appState';
+import { createDefectActions, type DefectActions } from './defectActions';
 import { createEditorActions, type EditorActions } from './editor/editorActions';
 import { createFileActions, type FileActions } from './fileActions';
 import { createInspectionActions, type InspectionActions } from './inspectionActions';
@@ -7,7 +8,8 @@ import { createLifecycleActions, type LifecycleActions } from './lifecycleAction
 import { createSettingsActions, type SettingsActions } from './settingsActions';
 import { createStoreContext } from './storeContext';
 
-export type Actions = EditorActions &
+export type Actions = DefectActions &
+  EditorActions &
   FileActions &
   InspectionActions &
   LifecycleActions &
@@ -23,6 +25,7 @@ export function createAppStore(services: Services): AppStore {
   return {
     state: context.state,
     actions: {
+      ...createDefectActions(context),
       ...createEditorActions(context),
       ...createFileActions(context),
       ...createInspectionActions(context),

@@ -1,17 +1,58 @@
 import * as v from 'valibot';
 
 import { idSchema } from '../schemaFields';
+import { createTextFieldSchema } from '../text/textField';
+import { createWholeNumberFieldSchema, type WholeNumberRange } from '../text/wholeNumber';
+import type { Defect } from './defect';
+import { MAX_LONG_TEXT_LENGTH, MAX_QUANTITY, MAX_SHORT_TEXT_LENGTH } from './limits';
 import { SEVERITIES } from './severity';
+
+export const QUANTITY_RANGE: WholeNumberRange = { min: 1, max: MAX_QUANTITY };
+
+/** The form as typed, valid or not. */
+const defectFormValuesSchema = v.object({
+  severity: v.nullable(v.picklist(SEVERITIES)),
+  description: v.string(),
+  quantity: v.string(),
+  notes: v.string(),
+});
+export type DefectFormValues = v.InferOutput<typeof defectFormValuesSchema>;
 
 export const defectFormSchema = v.object({
   kind: v.literal('defect'),
   /** Assigned when the form opens, so that saving twice cannot create two defects. */
   defectId: idSchema,
-  /** The form as typed, valid or not. */
-  values: v.object({
-    severity: v.nullable(v.picklist(SEVERITIES)),
-    description: v.string(),
-    quantity: v.string(),
-    notes: v.string(),
-  }),
+  values: defectFormValuesSchema,
 });
+export type DefectForm = v.InferOutput<typeof defectFormSchema>;
+
+/** Validates the form and converts it to the fields of a defect. */
+export const defectFieldsSchema = v.object({
+  severity: defectFormValuesSchema.entries.severity,
+  description: createTextFieldSchema(MAX_SHORT_TEXT_LENGTH, 'Describe the defect'),
+  quantity: createWholeNumberFieldSchema(QUANTITY_RANGE),
+  notes: createTextFieldSchema(MAX_LONG_TEXT_LENGTH),
+});
+export type DefectFields = v.InferOutput<typeof defectFieldsSchema>;
+
+export function createBlankDefectForm(defectId: string): DefectForm {
+  return {
+    kind: 'defect',
+    defectId,
+    values: { severity: null, description: '', quantity: '1', notes: '' },
+  };
+}
+
+export function createDefectForm({
+  id,
+  severity,
+  description,
+  quantity,
+  notes,
+}: Defect): DefectForm {
+  return {
+    kind: 'defect',
+    defectId: id,
+    values: { severity, description, quantity: String(quantity), notes },
+  };
+}

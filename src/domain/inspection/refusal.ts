@@ -1,12 +1,15 @@
 import { formatByteCount } from '../text/numbers';
 import type { Inspection } from './inspection';
-import { MAX_DEFECT_COUNT, MAX_RECORD_BYTE_COUNT } from './limits';
+import { MAX_DEFECT_COUNT, MAX_QUANTITY, MAX_RECORD_BYTE_COUNT } from './limits';
 
 export const REFUSAL_MESSAGES = {
   notFound: 'This inspection is no longer on this phone.',
   readOnly: 'This inspection is completed. Reopen it to make changes.',
   unclassifiedDefects: 'Classify all defects first',
   defectLimit: `An inspection holds up to ${MAX_DEFECT_COUNT} defects. Add to the quantity of a saved defect instead.`,
+  defectNotFound: 'This defect has been deleted.',
+  quantityLimit: `A defect holds a quantity from 1 to ${MAX_QUANTITY}.`,
+  mergeLimit: 'The saved defect has no room for all of this. Save it as a separate defect.',
   sizeLimit: `An inspection holds up to ${formatByteCount(MAX_RECORD_BYTE_COUNT)} of text. Shorten some notes, then save again.`,
 };
 

@@ -1,0 +1,89 @@
+import { v7 as createId } from 'uuid';
+
+import {
+  addDefectQuantity,
+  findDefect,
+  removeDefect,
+  upsertDefect,
+  type DefectInput,
+} from '../domain/inspection/defectEdits';
+import {
+  createBlankDefectForm,
+  createDefectForm,
+  type DefectFields,
+} from '../domain/inspection/defectForm';
+import { mergeDefect } from '../domain/inspection/defectMerge';
+import type { Inspection } from '../domain/inspection/inspection';
+import type { Refusal } from '../domain/inspection/refusal';
+import { isEditorOfKind, type EditorSaveResult } from './editor/editorLifecycle';
+import type { ChangeResult } from './records';
+import type { StoreContext } from './storeContext';
+
+export interface DefectActions {
+  /** Opens a blank form without `defectId`. Returns false unless the inspection is a draft. */
+  openDefectEditor(inspectionId: string, defectId?: string): boolean;
+  saveDefectEditor(fields: DefectFields): Promise<EditorSaveResult>;
+  /** Saves the open form by adding its quantity, notes and photos to another defect. */
+  mergeDefectEditor(fields: DefectFields, targetDefectId: string): Promise<EditorSaveResult>;
+  /** Closes the open form and deletes its defect. */
+  deleteEditedDefect(): Promise<EditorSaveResult>;
+  /** Refuses a result outside 1 to 999 with 'quantityLimit'. */
+  changeDefectQuantity(
+    inspectionId: string,
+    defectId: string,
+    delta: number,
+  ): Promise<ChangeResult>;
+}
+
+type DefectEdit = (inspection: Inspection, input: DefectInput, now: string) => Inspection | Refusal;
+
+export function createDefectActions(context: StoreContext): DefectActions {
+  const { state, records, editorAccess, editorLifecycle } = context;
+
+  function saveForm(fields: DefectFields, edit: DefectEdit): Promise<EditorSaveResult> {
+    return editorLifecycle.saveEditor('defect', ({ inspectionId, form, photos }) =>
+      records.getEditedDraft(inspectionId, (inspection, now) =>
+        edit(inspection, { ...fields, id: form.defectId, photos }, now),
+      ),
+    );
+  }
+
+  return {
+    openDefectEditor(inspectionId, defectId) {
+      const inspection = records.getInspection(inspectionId);
+      if (inspection?.status !== 'draft') return false;
+      if (defectId === undefined) {
+        return editorLifecycle.openEditor(inspectionId, createBlankDefectForm(createId()));
+      }
+
+      // With two forms for one defect, saving the older would delete the newer one's photos.
+      const unfinishedEditor = state
+        .getState()
+        .unfinishedEditors.find(({ form }) => form.kind === 'defect' && form.defectId === defectId);
+      if (unfinishedEditor) return editorLifecycle.resumeEditor(unfinishedEditor.id);
+
+      const defect = findDefect(inspection, defectId);
+      return (
+        defect !== undefined &&
+        editorLifecycle.openEditor(inspectionId, createDefectForm(defect), defect.photos)
+      );
+    },
+    saveDefectEditor: (fields) => saveForm(fields, upsertDefect),
+    mergeDefectEditor: (fields, targetDefectId) =>
+      saveForm(fields, (inspection, input, now) =>
+        mergeDefect(inspection, input, targetDefectId, now),
+      ),
+    async deleteEditedDefect() {
+      const session = editorAccess.getSession();
+      if (!isEditorOfKind(session, 'defect') || session.isSaving) return 'ignored';
+      editorLifecycle.discardEditor();
+      return records.changeDraft(session.inspectionId, (inspection) =>
+        removeDefect(inspection, session.form.defectId),
+      );
+    },
+    changeDefectQuantity: (inspectionId, defectId, delta) =>
+      records.changeDraft(inspectionId, (inspection, now) =>
+        addDefectQuantity(inspection, defectId, delta, now),
+      ),
+  };
+}
