@@ -10,6 +10,7 @@ const transformedPackages = [
   '@shopify',
   'uuid',
   'modern-tar',
+  'react-error-boundary',
 ];
 
 const commonOptions = {
@@ -24,6 +25,8 @@ function createPhoneProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/tests/support/mockLibraries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/configureTests.ts'],
     testMatch,
   };
 }

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useActions } from '../../providers/AppStoreProvider';
+import { LaunchLayout } from './LaunchLayout';
+
+export function LoadFailedScreen(): ReactElement {
+  const { launch } = useActions();
+  return (
+    <LaunchLayout>
+      <EmptyState
+        icon="file-tray-full-outline"
+        tone="warning"
+        title="Your inspections could not be opened"
+        message="Lotmark has changed nothing. If Retry does not help, free some space and restart the phone. Do not uninstall the app: that erases your inspections."
+      >
+        <Button label="Retry" icon="refresh" onPress={() => void launch()} />
+      </EmptyState>
+    </LaunchLayout>
+  );
+}

@@ -1,0 +1,18 @@
+import { format } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
+
+// Rendering the whole app can take seconds on a busy two-core machine.
+configure({ asyncUtilTimeout: 15_000 });
+
+// A warning fails its test. A test that expects one replaces the method with `jest.spyOn`.
+const consoleMessages: string[] = [];
+
+beforeEach(() => {
+  console.error = console.warn = (...values: unknown[]) => consoleMessages.push(format(...values));
+});
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n\n')}`);
+});
