@@ -45,7 +45,10 @@ describe('loading', () => {
   it('shows the 10 newest inspections while the rest are loading', async () => {
     const inspections = buildInspections(12);
 
-    const { getState } = await launchPartially(await createSeededServices(inspections), inspections);
+    const { getState } = await launchPartially(
+      await createSeededServices(inspections),
+      inspections,
+    );
 
     expect(getState().loadStatus).toBe('partial');
     expect(getState().inspections).toEqual(inspections.slice(2).reverse());

@@ -1,9 +1,12 @@
+import stringifyWithSortedKeys from 'fast-json-stable-stringify';
+
 import {
   getPhotoLimit,
   type EditorForm,
   type EditorSnapshot,
   type PickedImage,
 } from '../../domain/editor/editorSnapshot';
+import { getAllPhotos, type Inspection } from '../../domain/inspection/inspection';
 
 export type PhotoProblem =
   | 'cameraDenied'
@@ -16,8 +19,8 @@ export type PhotoProblem =
 /** An open form. */
 export interface EditorSession<Form extends EditorForm = EditorForm> extends EditorSnapshot {
   form: Form;
-  /** The content at opening, serialized. Null if the form was recovered from a snapshot. */
-  initialContent: string | null;
+  /** The content at opening. Null if the form was recovered from a snapshot. */
+  initialContent: Pick<EditorSnapshot, 'form' | 'photos'> | null;
   /** Every photo file that the form has held, including those removed from it since. */
   heldFilePaths: readonly string[];
   /** Images that could not be stored. They are kept until the form closes, for a retry. */
@@ -26,15 +29,15 @@ export interface EditorSession<Form extends EditorForm = EditorForm> extends Edi
   isSaving: boolean;
 }
 
-function serializeContent({ form, photos }: EditorSnapshot): string {
-  return JSON.stringify([form.values, photos]);
+function serializeContent({ form, photos }: Pick<EditorSnapshot, 'form' | 'photos'>): string {
+  return stringifyWithSortedKeys([form.values, photos]);
 }
 
 export function createEditorSession(snapshot: EditorSnapshot, isRecovered: boolean): EditorSession {
   return {
     ...snapshot,
     openPicker: null,
-    initialContent: isRecovered ? null : serializeContent(snapshot),
+    initialContent: isRecovered ? null : snapshot,
     heldFilePaths: snapshot.photos.map(({ filePath }) => filePath),
     failedImages: [],
     photoProblem: null,
@@ -60,11 +63,19 @@ export function isEditorRecovered(session: EditorSession): boolean {
 
 export function isEditorDirty(session: EditorSession): boolean {
   return (
+    session.initialContent === null ||
     session.pendingImages.length + session.failedImages.length > 0 ||
-    serializeContent(session) !== session.initialContent
+    serializeContent(session) !== serializeContent(session.initialContent)
   );
 }
 
 export function getFreePhotoSlotCount({ form, photos, pendingImages }: EditorSession): number {
   return getPhotoLimit(form) - photos.length - pendingImages.length;
+}
+
+/** Counts the photos that discarding would lose: those that the saved `inspection` lacks. */
+export function countNewPhotos(session: EditorSession, inspection: Inspection | undefined): number {
+  const savedIds = new Set((inspection ? getAllPhotos(inspection) : []).map(({ id }) => id));
+  const newPhotos = session.photos.filter(({ id }) => !savedIds.has(id));
+  return newPhotos.length + session.pendingImages.length + session.failedImages.length;
 }

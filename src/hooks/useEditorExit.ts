@@ -1,0 +1,80 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { isRefusal, REFUSAL_MESSAGES } from '../domain/inspection/refusal';
+import { formatCount } from '../domain/text/numbers';
+import { useAppStore } from '../providers/AppStoreProvider';
+import { useDialog } from '../providers/DialogProvider';
+import { useServices } from '../providers/ServicesProvider';
+import { findInspection } from '../store/appState';
+import type { EditorSaveResult } from '../store/editor/editorLifecycle';
+import { countNewPhotos, isEditorDirty, type EditorSession } from '../store/editor/editorSession';
+
+interface EditorExit {
+  /** Leaves the screen, after a confirmation if the form has changes. */
+  cancel: () => void;
+  /** Leaves the screen if `saveResult` closed the editor, and explains a refusal. */
+  finishSave: (saveResult: Promise<EditorSaveResult>, leaveScreen?: () => void) => Promise<void>;
+}
+
+function getDiscardMessage(photoCount: number): string {
+  return photoCount === 0
+    ? 'What you changed here will be lost.'
+    : `What you changed here will be lost, including ${formatCount(photoCount, 'new photo')}.`;
+}
+
+/** Guards every way out of an editor's screen: Save, Cancel, Android's back and the iOS swipe. */
+export function useEditorExit(session: EditorSession): EditorExit {
+  const navigation = useNavigation();
+  const { state, actions } = useAppStore();
+  const { haptics } = useServices();
+  const dialog = useDialog();
+  const editorId = session.id;
+
+  async function confirmDiscard(): Promise<boolean> {
+    // A saved form has closed its editor, but this screen may not have rendered since.
+    if (state.getState().editor?.id !== editorId) return true;
+    const inspection = findInspection(state.getState(), session.inspectionId);
+    const isConfirmed = await dialog.confirm({
+      title: 'Discard your changes?',
+      message: getDiscardMessage(countNewPhotos(session, inspection)),
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) actions.discardEditor();
+    return isConfirmed;
+  }
+
+  usePreventRemove(isEditorDirty(session), ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  // An unchanged form leaves without a confirmation.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        const { editor } = state.getState();
+        if (editor?.id === editorId && !isEditorDirty(editor)) actions.discardEditor();
+      }),
+    [navigation, state, actions, editorId],
+  );
+
+  function goBack(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return {
+    cancel: goBack,
+    async finishSave(saveResult, leaveScreen = goBack) {
+      const result = await saveResult;
+      if (isRefusal(result)) {
+        haptics.playEffect('warning');
+        await dialog.showMessage({ title: 'Not saved', message: REFUSAL_MESSAGES[result] });
+      } else if (result === 'saved' || result === 'unwritten') {
+        haptics.playEffect(result === 'saved' ? 'success' : 'warning');
+        leaveScreen();
+      }
+    },
+  };
+}
