@@ -19,3 +19,4 @@ export const cartonSampleSchema = v.object({
   ),
 });
 export type CartonSample = v.InferOutput<typeof cartonSampleSchema>;
+export type Carton = CartonSample['cartons'][number];
