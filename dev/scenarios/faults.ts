@@ -1,0 +1,45 @@
+import type { PhotoSource } from '../../src/domain/photo/photo';
+import type { Printer, Services } from '../../src/services/types';
+
+/** Returns the services that replace the working ones. */
+export type Fault = (services: Services) => Partial<Services>;
+
+export function rejectCall(): Promise<never> {
+  return Promise.reject(new Error('The scenario makes this call fail'));
+}
+
+export function denyPermission(deniedSource: PhotoSource): Fault {
+  const hasPermission = async (source: PhotoSource): Promise<boolean> => source !== deniedSource;
+  return ({ imagePicker }) => ({
+    imagePicker: { ...imagePicker, hasPermission, requestPermission: hasPermission },
+  });
+}
+
+export function replacePrinter(printToFile: Printer['printToFile']): Fault {
+  return ({ printer }) => ({ printer: { ...printer, printToFile } });
+}
+
+export const reportLowSpace: Fault = ({ fileSystem }) => ({
+  fileSystem: { ...fileSystem, getAvailableByteCount: async () => 120_000_000 },
+});
+
+export const rejectWrites: Fault = ({ keyValueStorage, fileSystem, printer }) => ({
+  keyValueStorage: { ...keyValueStorage, setItem: rejectCall },
+  fileSystem: {
+    ...fileSystem,
+    getAvailableByteCount: async () => 0,
+    writeBytes: rejectCall,
+    openWriter: rejectCall,
+    copyFile: rejectCall,
+  },
+  imageProcessor: { resizeImage: rejectCall },
+  printer: { ...printer, printToFile: rejectCall },
+});
+
+export const rejectRecordReads: Fault = ({ keyValueStorage }) => ({
+  keyValueStorage: { ...keyValueStorage, getAllKeys: rejectCall, getItems: rejectCall },
+});
+
+export const disableSharing: Fault = () => ({
+  sharing: { isAvailable: async () => false, shareFile: rejectCall },
+});

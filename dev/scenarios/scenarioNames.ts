@@ -1,0 +1,22 @@
+export const SCENARIO_DESCRIPTIONS = {
+  demo: 'Four inspections, with the mugs as a draft',
+  'demo-completed': 'The same, with the mugs signed off after a rejected first report',
+  'inspections-1000': '1,000 inspections of 20 defects with 3 photos each (&count=N)',
+  'defects-300': 'One draft with 300 defects (&count=N)',
+  'photos-60': 'One completed inspection with 60 distinct full-size photos (&count=N)',
+  'photos-200': 'The same with 200 photos',
+  'long-text': 'Every text at its length limit',
+  'large-numbers': 'The largest lot, quantities and carton count',
+  'switching-rule': 'A supplier whose history calls for tightened inspection',
+  'camera-denied': 'The demo without camera permission',
+  'library-denied': 'The demo without photo library permission',
+  'low-space': 'The demo with 120 MB free',
+  'storage-full': 'The demo on a full disk: every write fails',
+  'corrupt-record': 'The demo with one unreadable record',
+  'store-unreadable': 'Every read of the records fails',
+  'recovered-photos': 'Photos found beside an empty store',
+  'sharing-unavailable': 'The demo on a device that cannot share',
+  'print-failure': 'The demo with a printer that fails',
+  'print-pending': 'The demo with a printer that never finishes',
+};
+export type ScenarioName = keyof typeof SCENARIO_DESCRIPTIONS;
