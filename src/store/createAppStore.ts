@@ -5,6 +5,7 @@ import { createEditorActions, type EditorActions } from './editor/editorActions'
 import { createFileActions, type FileActions } from './fileActions';
 import { createInspectionActions, type InspectionActions } from './inspectionActions';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
+import { createReportActions, type ReportActions } from './reportActions';
 import { createSettingsActions, type SettingsActions } from './settingsActions';
 import { createStoreContext } from './storeContext';
 
@@ -13,6 +14,7 @@ export type Actions = DefectActions &
   FileActions &
   InspectionActions &
   LifecycleActions &
+  ReportActions &
   SettingsActions;
 
 export interface AppStore {
@@ -30,6 +32,7 @@ export function createAppStore(services: Services): AppStore {
       ...createFileActions(context),
       ...createInspectionActions(context),
       ...createLifecycleActions(context),
+      ...createReportActions(context),
       ...createSettingsActions(context),
     },
   };
