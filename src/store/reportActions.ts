@@ -13,8 +13,14 @@ import type { StoreContext } from './storeContext';
 
 export type ExportFailure = 'cancelled' | 'timeout' | 'storageFull' | 'failed';
 
-export type ExportResult =
-  { status: 'ready'; reportExport: ReportExport; coverHtml: string } | { status: ExportFailure };
+export interface ReadyReport {
+  status: 'ready';
+  reportExport: ReportExport;
+  /** Page 1, for display on screen. */
+  coverHtml: string;
+}
+
+type ExportResult = ReadyReport | { status: ExportFailure };
 
 interface ExportOptions extends ExportMonitor {
   /** Builds the file again even if the latest export is current. */
