@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, sizes, spacing, useTheme, type Tone } from '../theme';
+import { MAX_FONT_SCALE, radius, sizes, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -15,6 +15,7 @@ interface NoticeProps {
   actions?: readonly { label: string; onPress: () => void }[];
   /** Has a screen reader announce the notice when it appears or changes. */
   isAlert?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,9 +28,11 @@ export function Notice({
   message,
   actions = [],
   isAlert = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: NoticeProps): ReactElement {
   const { tones } = useTheme();
+  const textProps = { tone, maxFontSizeMultiplier: maxFontScale };
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
@@ -40,12 +43,12 @@ export function Notice({
       <View style={styles.body}>
         <View style={styles.text}>
           {title ? (
-            <AppText weight="bold" tone={tone} style={styles.font}>
+            <AppText weight="bold" {...textProps} style={styles.font}>
               {title}
             </AppText>
           ) : null}
           {message ? (
-            <AppText weight="medium" tone={tone} style={styles.font}>
+            <AppText weight="medium" {...textProps} style={styles.font}>
               {message}
             </AppText>
           ) : null}
@@ -54,7 +57,7 @@ export function Notice({
           <View style={styles.actions}>
             {actions.map(({ label, onPress }) => (
               <Touchable key={label} aria-label={label} onPress={onPress} style={styles.action}>
-                <AppText weight="bold" tone={tone} style={[styles.font, styles.actionLabel]}>
+                <AppText weight="bold" {...textProps} style={[styles.font, styles.actionLabel]}>
                   {label}
                 </AppText>
               </Touchable>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, useTheme } from '../theme';
+import { StorageBanner } from './StorageBanner';
 
 interface ScreenProps {
   /** A `ScreenHeader`. A tab has none. */
@@ -19,6 +20,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {header}
+      <StorageBanner />
       <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
         <View style={styles.content}>{children}</View>
       </View>

@@ -3,9 +3,11 @@ import {
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
+import { useAppStore } from '../providers/AppStoreProvider';
 import { useTheme, type Theme } from '../theme';
+import { getEditorNavigationState } from './editorRoutes';
 import { RootNavigator } from './RootNavigator';
 
 function createNavigationTheme({ isDark, colors, tones }: Theme): NavigationTheme {
@@ -24,10 +26,16 @@ function createNavigationTheme({ isDark, colors, tones }: Theme): NavigationThem
 }
 
 export function AppNavigation(): ReactElement {
+  const { state } = useAppStore();
+  const [initialState] = useState(() => getEditorNavigationState(state.getState()));
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

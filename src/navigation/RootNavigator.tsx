@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ReportScreen } from '../screens/report/ReportScreen';
+import { RecoveredPhotosScreen } from '../screens/recoveredPhotos/RecoveredPhotosScreen';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackParamList } from './routes';
 
@@ -12,6 +13,7 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="RecoveredPhotos" component={RecoveredPhotosScreen} />
     </Stack.Navigator>
   );
 }

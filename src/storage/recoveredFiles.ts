@@ -24,3 +24,8 @@ export async function moveToRecoveredFiles(
     await fileSystem.moveFile(sourceUri, getRecoveredFileUri(fileSystem, fileName));
   }
 }
+
+/** Every other recovered file is a JPEG photo. */
+export function isRecoveredReport(fileName: string): boolean {
+  return fileName.endsWith('.pdf');
+}

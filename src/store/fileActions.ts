@@ -1,5 +1,9 @@
 import type { Photo } from '../domain/photo/photo';
-import { getRecoveredFileUri, listRecoveredFileNames } from '../storage/recoveredFiles';
+import {
+  getRecoveredFileUri,
+  isRecoveredReport,
+  listRecoveredFileNames,
+} from '../storage/recoveredFiles';
 import { shareFile, type ShareResult } from '../storage/shareFile';
 import type { StoreContext } from './storeContext';
 
@@ -38,7 +42,7 @@ export function createFileActions(context: StoreContext): FileActions {
     shareRecoveredFile: (fileName) =>
       shareFile(services, {
         uri: getRecoveredFileUri(fileSystem, fileName),
-        mimeType: fileName.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg',
+        mimeType: isRecoveredReport(fileName) ? 'application/pdf' : 'image/jpeg',
       }),
     async deleteRecoveredFiles(fileNames) {
       const results = await Promise.allSettled(

@@ -9,6 +9,7 @@ interface PhotoImageProps {
   fallback: ReactElement;
   /** Decodes every pixel, for zooming. Otherwise the image is decoded at the view's size. */
   isFullResolution?: boolean;
+  contentFit?: 'cover' | 'contain';
   /** Drawn over the image. */
   children?: ReactNode;
 }
@@ -18,6 +19,7 @@ export function PhotoImage({
   uri,
   fallback,
   isFullResolution = false,
+  contentFit = 'cover',
   children,
 }: PhotoImageProps): ReactElement {
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -31,7 +33,7 @@ export function PhotoImage({
         source={{ uri }}
         recyclingKey={uri}
         cachePolicy="memory"
-        contentFit="cover"
+        contentFit={contentFit}
         allowDownscaling={!isFullResolution}
         onError={() => setFailedUri(uri)}
         style={StyleSheet.absoluteFill}

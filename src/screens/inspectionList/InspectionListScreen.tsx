@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { SampleIllustration } from './SampleIllustration';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useActions } from '../../providers/AppStoreProvider';
+import { EmptyInspectionList } from './EmptyInspectionList';
+import { InspectionList } from './InspectionList';
+import { useFocusedAppState } from './useFocusedAppState';
 
 export function InspectionListScreen(): ReactElement {
-  return (
-    <ScrollScreen>
-      <EmptyState
-        illustration={<SampleIllustration />}
-        title="No inspections yet"
-        message="Enter a lot size to get your sample, log what you find, and share a PDF before you leave the factory."
-      />
-    </ScrollScreen>
+  const actions = useActions();
+  const { openEditor } = useOpenEditor();
+  const isEmpty = useFocusedAppState(
+    ({ inspections, loadStatus }) => inspections.length === 0 && loadStatus === 'complete',
+  );
+  const openNewInspection = (): void => openEditor(() => actions.openNewInspectionEditor());
+
+  return isEmpty ? (
+    <EmptyInspectionList onCreate={openNewInspection} />
+  ) : (
+    <InspectionList onCreate={openNewInspection} />
   );
 }
