@@ -8,7 +8,8 @@ const testFiles = ['**/*.test.ts', '**/*.test.tsx', 'tests/**'];
 /** Each directory of src/ may import only itself and the directories listed for it. */
 const layerDependencies = {
   domain: [],
-  services: ['domain'],
+  // The date picker adapter draws the app's own buttons around the system's calendar.
+  services: ['components', 'theme', 'domain'],
   storage: ['services', 'domain'],
   report: ['storage', 'services', 'domain'],
   store: ['report', 'storage', 'services', 'domain'],
@@ -77,6 +78,12 @@ module.exports = defineConfig(
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // React Navigation types its routes through an empty interface in a global namespace.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-require-imports': [

@@ -53,12 +53,10 @@ export function createFakeFileSystem(appProcess: FakeProcess): FileSystem {
     getDisplayUri: (uri) => appProcess.runOperation(() => uri),
     hasFile: (uri) => runCall('hasFile', uri, () => device.files.has(uri)),
     listFileNames: (directoryUri) =>
-      runCall('listFileNames', directoryUri, () =>
-        device
-          .listFilePaths(directoryUri)
-          .filter((path) => !path.includes('/'))
-          .map(decodeURIComponent),
-      ),
+      runCall('listFileNames', directoryUri, () => {
+        const names = device.listFilePaths(directoryUri).map((path) => path.replace(/\/.*/, ''));
+        return [...new Set(names)].map(decodeURIComponent);
+      }),
     getFileSize: (uri) => runCall('getFileSize', uri, () => device.readFile(uri).length),
     getDirectorySize: (directoryUri) =>
       runCall('getDirectorySize', directoryUri, () =>

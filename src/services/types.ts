@@ -33,7 +33,7 @@ export interface FileSystem {
   /** Returns a URI from which an image component can load the file. */
   getDisplayUri(uri: string): Promise<string>;
   hasFile(uri: string): Promise<boolean>;
-  /** Returns an empty array if the directory does not exist. */
+  /** Includes subdirectory names. Returns an empty array if the directory does not exist. */
   listFileNames(directoryUri: string): Promise<string[]>;
   getFileSize(uri: string): Promise<number>;
   /** Returns 0 if the directory does not exist. */
