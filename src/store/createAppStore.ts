@@ -1,21 +1,31 @@
 import type { Services } from '../services/types';
 import type { AppStateStore } from './appState';
+import { createCartonActions, type CartonActions } from './cartonActions';
+import { createCheckActions, type CheckActions } from './checkActions';
 import { createDefectActions, type DefectActions } from './defectActions';
 import { createEditorActions, type EditorActions } from './editor/editorActions';
 import { createFileActions, type FileActions } from './fileActions';
+import { createGeneralPhotoActions, type GeneralPhotoActions } from './generalPhotoActions';
 import { createInspectionActions, type InspectionActions } from './inspectionActions';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
 import { createReportActions, type ReportActions } from './reportActions';
+import { createRemarksActions, type RemarksActions } from './remarksActions';
 import { createSettingsActions, type SettingsActions } from './settingsActions';
+import { createSignOffActions, type SignOffActions } from './signOffActions';
 import { createStoreContext } from './storeContext';
 
-export type Actions = DefectActions &
+export type Actions = CartonActions &
+  CheckActions &
+  DefectActions &
   EditorActions &
   FileActions &
+  GeneralPhotoActions &
   InspectionActions &
   LifecycleActions &
   ReportActions &
-  SettingsActions;
+  RemarksActions &
+  SettingsActions &
+  SignOffActions;
 
 export interface AppStore {
   state: AppStateStore;
@@ -27,13 +37,18 @@ export function createAppStore(services: Services): AppStore {
   return {
     state: context.state,
     actions: {
+      ...createCartonActions(context),
+      ...createCheckActions(context),
       ...createDefectActions(context),
       ...createEditorActions(context),
       ...createFileActions(context),
+      ...createGeneralPhotoActions(context),
       ...createInspectionActions(context),
       ...createLifecycleActions(context),
       ...createReportActions(context),
+      ...createRemarksActions(context),
       ...createSettingsActions(context),
+      ...createSignOffActions(context),
     },
   };
 }

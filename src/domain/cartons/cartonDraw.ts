@@ -1,3 +1,5 @@
+import { getClassPlans, getTotalSampleSize } from '../inspection/classPlans';
+import type { PlanParameters } from '../inspection/inspection';
 import type { Carton, CartonSample } from './cartonSample';
 
 export interface LotSample {
@@ -6,11 +8,18 @@ export interface LotSample {
   sampleSize: number;
 }
 
+export function getLotSample(parameters: PlanParameters): LotSample {
+  return { lotSize: parameters.lotSize, sampleSize: getTotalSampleSize(getClassPlans(parameters)) };
+}
+
 /** Returns a number from 0 to less than 1, as `Math.random` does. */
-export type RandomSource = () => number;
+type RandomSource = () => number;
 
 /** Returns the square root of `cartonCount`, rounded up, or more if the sample would not fit. */
-function getRequiredCartonCount(cartonCount: number, { lotSize, sampleSize }: LotSample): number {
+export function getRequiredCartonCount(
+  cartonCount: number,
+  { lotSize, sampleSize }: LotSample,
+): number {
   // Rounded down, so that no carton is asked for more units than an evenly packed one holds.
   const unitsPerCarton = Math.max(1, Math.floor(lotSize / cartonCount));
   const countForSample = Math.ceil(sampleSize / unitsPerCarton);

@@ -51,8 +51,17 @@ const STANDARD_CHECK_NAMES = {
   shippingMarks: 'Shipping marks',
 };
 
+/** A standard check cannot be renamed or deleted. */
+export function isStandardCheck(checkId: string): boolean {
+  return Object.keys(STANDARD_CHECK_NAMES).includes(checkId);
+}
+
+export function isQuantityCheck(checkId: string): boolean {
+  return checkId === 'quantity';
+}
+
 export function createCheck(id: string, name: string): Check {
-  const quantities = id === 'quantity' ? { ordered: null, made: null, packed: null } : null;
+  const quantities = isQuantityCheck(id) ? { ordered: null, made: null, packed: null } : null;
   return { id, name, result: null, note: '', photos: [], quantities, measurement: null };
 }
 

@@ -1,7 +1,8 @@
+import type { ParseResult } from '../text/parsedField';
 import { normalizeDigits } from '../text/wholeNumber';
 
-/** `value` is canonical text such as "-12.50". `reason` is shown beside the field. */
-export type DecimalResult = { ok: true; value: string } | { ok: false; reason: string };
+/** The value is canonical text such as "-12.50". */
+export type DecimalResult = ParseResult<string>;
 
 const MAX_INTEGER_DIGIT_COUNT = 9;
 const MAX_FRACTION_DIGIT_COUNT = 6;

@@ -1,11 +1,14 @@
 import * as v from 'valibot';
 
+import { checkFormSchema } from '../checks/checkForm';
 import { defectFormSchema } from '../inspection/defectForm';
 import type { Inspection } from '../inspection/inspection';
 import { inspectionFormSchema } from '../inspection/inspectionForm';
 import { MAX_GENERAL_PHOTO_COUNT, MAX_PHOTO_COUNT } from '../inspection/limits';
+import { remarksFormSchema } from '../inspection/remarksForm';
 import { photoSchema, photoSourceSchema } from '../photo/photo';
 import { idSchema, timestampSchema } from '../schemaFields';
+import { signOffFormSchema } from '../signOff/signOffForm';
 
 /** Captions belong to the photos, so this form has no values of its own. */
 const photosFormSchema = v.object({ kind: v.literal('photos'), values: v.object({}) });
@@ -13,7 +16,10 @@ const photosFormSchema = v.object({ kind: v.literal('photos'), values: v.object(
 const editorFormSchema = v.variant('kind', [
   inspectionFormSchema,
   defectFormSchema,
+  checkFormSchema,
   photosFormSchema,
+  remarksFormSchema,
+  signOffFormSchema,
 ]);
 export type EditorForm = v.InferOutput<typeof editorFormSchema>;
 
@@ -48,5 +54,7 @@ export function canResumeEditor(
   { form }: EditorSnapshot,
   inspection: Inspection | undefined,
 ): boolean {
+  // Signatures attest to the findings that the signers saw.
+  if (form.kind === 'signOff' && form.inspectionUpdatedAt !== inspection?.updatedAt) return false;
   return inspection ? inspection.status === 'draft' : form.kind === 'inspection';
 }

@@ -5,6 +5,8 @@ export const MAX_LONG_TEXT_LENGTH = 2_000;
 export const MAX_DEFECT_COUNT = 300;
 export const MAX_QUANTITY = 999;
 export const MAX_CARTON_COUNT = 100_000;
+export const MAX_CHECK_COUNT = 50;
+export const MAX_READING_COUNT = 50;
 
 /** For one defect or one check. */
 export const MAX_PHOTO_COUNT = 10;

@@ -1,6 +1,6 @@
 import { formatByteCount } from '../text/numbers';
 import type { Inspection } from './inspection';
-import { MAX_DEFECT_COUNT, MAX_QUANTITY, MAX_RECORD_BYTE_COUNT } from './limits';
+import { MAX_CHECK_COUNT, MAX_DEFECT_COUNT, MAX_QUANTITY, MAX_RECORD_BYTE_COUNT } from './limits';
 
 export const REFUSAL_MESSAGES = {
   notFound: 'This inspection is no longer on this phone.',
@@ -10,6 +10,7 @@ export const REFUSAL_MESSAGES = {
   defectNotFound: 'This defect has been deleted.',
   quantityLimit: `A defect holds a quantity from 1 to ${MAX_QUANTITY}.`,
   mergeLimit: 'The saved defect has no room for all of this. Save it as a separate defect.',
+  checkLimit: `An inspection holds up to ${MAX_CHECK_COUNT} checks. Delete one of your own, or add to a note instead.`,
   sizeLimit: `An inspection holds up to ${formatByteCount(MAX_RECORD_BYTE_COUNT)} of text. Shorten some notes, then save again.`,
 };
 

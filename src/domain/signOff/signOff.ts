@@ -3,13 +3,14 @@ import * as v from 'valibot';
 import { relativePointSchema, timestampSchema } from '../schemaFields';
 
 /** The SVG view box of a signature, on screen and in the report. */
-export const SIGNATURE_SIZE = { width: 600, height: 240 };
+export const SIGNATURE_SIZE = { width: 600, height: 300 };
 
 /** A list of strokes, each a list of points. Empty if the party did not sign. */
 export const signatureSchema = v.array(v.array(relativePointSchema));
 export type Signature = v.InferOutput<typeof signatureSchema>;
 
-const signerSchema = v.object({ name: v.string(), signature: signatureSchema });
+export const signerSchema = v.object({ name: v.string(), signature: signatureSchema });
+export type Signer = v.InferOutput<typeof signerSchema>;
 
 export const signOffSchema = v.object({
   inspector: signerSchema,

@@ -1,14 +1,14 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
 
 import { formatNumber } from './numbers';
+import { createParsedFieldSchema, type ParseResult } from './parsedField';
 
 export interface WholeNumberRange {
   min: number;
   max: number;
 }
 
-/** `reason` is shown beside the field. */
-export type WholeNumberResult = { ok: true; value: number } | { ok: false; reason: string };
+export type WholeNumberResult = ParseResult<number>;
 
 /** The zeros of full-width, Arabic-Indic, Persian, Devanagari, Bengali and Thai digits. */
 const ZERO_CODE_POINTS = [0xff10, 0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50];
@@ -76,13 +76,5 @@ export function parseWholeNumber(text: string, { min, max }: WholeNumberRange): 
 export function createWholeNumberFieldSchema(
   range: WholeNumberRange,
 ): v.GenericSchema<string, number> {
-  return v.pipe(
-    v.string(),
-    v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      const result = parseWholeNumber(dataset.value, range);
-      if (result.ok) return result.value;
-      addIssue({ message: result.reason });
-      return NEVER;
-    }),
-  );
+  return createParsedFieldSchema((text) => parseWholeNumber(text, range));
 }
