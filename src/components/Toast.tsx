@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 export interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Leaves this width uncovered at the right edge of the content. */
+  rightInset?: number;
 }
 
 interface ToastProps extends ToastContent {
@@ -20,12 +22,12 @@ interface ToastProps extends ToastContent {
 }
 
 /** Drawn by `ToastProvider`. Screens call `useToast`. */
-export function Toast({ message, action, offset, onClose }: ToastProps): ReactElement {
+export function Toast({ message, action, rightInset = 0, offset, onClose }: ToastProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.container, { bottom: bottom + offset + spacing.sm }]}
+      style={[styles.container, { bottom: bottom + offset + spacing.sm, paddingRight: spacing.lg + rightInset }]}
     >
       <Animated.View role="status" entering={FadeIn.duration(durations.short)} style={styles.toast}>
         <AppText style={styles.message}>{message}</AppText>
@@ -49,7 +51,7 @@ export function Toast({ message, action, offset, onClose }: ToastProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  container: { ...contentColumn, position: 'absolute', paddingHorizontal: spacing.lg },
+  container: { ...contentColumn, position: 'absolute', paddingLeft: spacing.lg, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { IconButton } from '../../components/IconButton';
+import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { isOnHold } from '../../domain/checks/checkSummary';
+import type { Inspection } from '../../domain/inspection/inspection';
+import { getVerdict } from '../../domain/inspection/verdict';
+import { formatDate } from '../../domain/text/dates';
+import { useDeleteInspection } from '../../hooks/useDeleteInspection';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useActions } from '../../providers/AppStoreProvider';
+
+function useMenuActions(inspection: Inspection): MenuAction[] {
+  const navigation = useNavigation();
+  const actions = useActions();
+  const { openEditor } = useOpenEditor();
+  const deleteInspection = useDeleteInspection();
+  const inspectionId = inspection.id;
+  const { outcome } = getVerdict(inspection);
+
+  const reinspect: MenuAction = {
+    label: 'Re-inspect',
+    description: 'A new inspection linked to this one, which stays as it is',
+    icon: 'repeat-outline',
+    onPress: () => openEditor(() => actions.openReinspectionEditor(inspectionId)),
+  };
+  return [
+    ...(outcome === 'reject' || isOnHold(outcome, inspection.checks) ? [reinspect] : []),
+    {
+      label: 'Duplicate',
+      description: 'The same header, plan and checks, with no findings',
+      icon: 'copy-outline',
+      onPress: () => openEditor(() => actions.openDuplicateEditor(inspectionId)),
+    },
+    {
+      label: 'Back up',
+      description: 'One file with this inspection, its photos and reports',
+      icon: 'archive-outline',
+      onPress: () => navigation.navigate('Backup', { inspectionId }),
+    },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => void deleteInspection(inspection),
+    },
+  ];
+}
+
+export function DetailHeader({ inspection }: { inspection: Inspection }): ReactElement {
+  const { id, title, supplier, reference, inspectionDate, reportNumber, status } = inspection;
+  const { openHeaderEditor } = useActions();
+  const { openEditor } = useOpenEditor();
+  const menuActions = useMenuActions(inspection);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      <ScreenHeader
+        title={title}
+        subtitle={[supplier, reference, formatDate(inspectionDate)].filter(Boolean).join(' · ')}
+        actions={
+          <>
+            {status === 'draft' && (
+              <IconButton
+                icon="create-outline"
+                label="Edit header"
+                onPress={() => openEditor(() => openHeaderEditor(id))}
+              />
+            )}
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="More actions"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
+        }
+      />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={title}
+        message={[reportNumber, supplier, reference, formatDate(inspectionDate)]
+          .filter(Boolean)
+          .join(' · ')}
+        actions={menuActions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { formatFailedChecks, getCheckSummary, isOnHold } from '../../../domain/checks/checkSummary';
+import type { Inspection } from '../../../domain/inspection/inspection';
+import { getVerdict } from '../../../domain/inspection/verdict';
+import { spacing } from '../../../theme';
+import { useCompletion } from '../useCompletion';
+import { VerdictCard } from './VerdictCard';
+
+export function InspectionSummary({ inspection }: { inspection: Inspection }): ReactElement {
+  const navigation = useNavigation();
+  const { markComplete } = useCompletion(inspection);
+  const verdict = getVerdict(inspection);
+  return (
+    <View style={styles.summary}>
+      <VerdictCard inspection={inspection} verdict={verdict} />
+      {isOnHold(verdict.outcome, inspection.checks) && (
+        <Notice
+          icon="hand-left-outline"
+          title="Hold for buyer"
+          message={formatFailedChecks(getCheckSummary(inspection.checks).failedNames)}
+        />
+      )}
+      {verdict.warnings.map((warning) => (
+        <Notice key={warning} message={warning} />
+      ))}
+      {inspection.status === 'draft' && (
+        <View style={styles.buttons}>
+          <Button
+            label="Mark complete"
+            icon="checkmark-done-outline"
+            variant="outlined"
+            onPress={() => void markComplete()}
+            style={styles.button}
+          />
+          <Button
+            label="Export PDF"
+            icon="document-text-outline"
+            variant="outlined"
+            onPress={() => navigation.navigate('Report', { inspectionId: inspection.id })}
+            style={styles.button}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { VERDICT_APPEARANCES } from '../../../components/VerdictBadge';
+import { VERDICT_LABELS, type Verdict } from '../../../domain/inspection/verdict';
+import { durations, MAX_FONT_SCALE, spacing, typography, useTheme } from '../../../theme';
+
+/** Room for a reason of two lines, so that the rows below stay put when +1 changes the verdict. */
+const TEXT_HEIGHT = typography.heading.lineHeight + 2 * typography.caption.lineHeight;
+
+interface VerdictBandProps {
+  verdict: Verdict;
+  /** Follows the reason, such as "completed 16:20". */
+  suffix: string | null;
+}
+
+export function VerdictBand({ verdict, suffix }: VerdictBandProps): ReactElement {
+  const { outcome, reason } = verdict;
+  const { tone, icon } = VERDICT_APPEARANCES[outcome];
+  const { tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Animated.View
+      key={outcome}
+      entering={FadeIn.duration(durations.medium)}
+      accessible
+      testID="verdict"
+      style={[styles.band, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon name={icon} size={28} tone={tone} />
+      <View style={[styles.text, { minHeight: TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }]}>
+        <AppText variant="heading" weight="bold" tone={tone}>
+          {VERDICT_LABELS[outcome]}
+        </AppText>
+        <AppText variant="caption" tone={tone}>
+          {suffix ? `${reason} · ${suffix}` : reason}
+        </AppText>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1, justifyContent: 'center' },
+});
