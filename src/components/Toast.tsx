@@ -22,12 +22,21 @@ interface ToastProps extends ToastContent {
 }
 
 /** Drawn by `ToastProvider`. Screens call `useToast`. */
-export function Toast({ message, action, rightInset = 0, offset, onClose }: ToastProps): ReactElement {
+export function Toast({
+  message,
+  action,
+  rightInset = 0,
+  offset,
+  onClose,
+}: ToastProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.container, { bottom: bottom + offset + spacing.sm, paddingRight: spacing.lg + rightInset }]}
+      style={[
+        styles.container,
+        { bottom: bottom + offset + spacing.sm, paddingRight: spacing.lg + rightInset },
+      ]}
     >
       <Animated.View role="status" entering={FadeIn.duration(durations.short)} style={styles.toast}>
         <AppText style={styles.message}>{message}</AppText>
@@ -51,7 +60,12 @@ export function Toast({ message, action, rightInset = 0, offset, onClose }: Toas
 }
 
 const styles = StyleSheet.create({
-  container: { ...contentColumn, position: 'absolute', paddingLeft: spacing.lg, pointerEvents: 'box-none' },
+  container: {
+    ...contentColumn,
+    position: 'absolute',
+    paddingLeft: spacing.lg,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { InspectionDetailScreen } from '../screens/inspectionDetail/InspectionDetailScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { RecoveredPhotosScreen } from '../screens/recoveredPhotos/RecoveredPhotosScreen';
 import { HomeTabs } from './HomeTabs';
@@ -12,6 +13,7 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="RecoveredPhotos" component={RecoveredPhotosScreen} />
     </Stack.Navigator>

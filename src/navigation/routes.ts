@@ -20,7 +20,7 @@ export type RootStackParamList = {
   Report: { inspectionId: string };
   SamplingTable: undefined;
   Settings: undefined;
-  Backup: undefined;
+  Backup: { inspectionId: string } | undefined;
   Restore: undefined;
   RecoveredPhotos: undefined;
 };

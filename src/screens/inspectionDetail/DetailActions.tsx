@@ -56,7 +56,11 @@ function CompletedButtons({ inspection }: { inspection: Inspection }): ReactElem
   );
 }
 
-const ADD_BUTTONS = { defects: AddDefectButtons, checks: AddDefectButtons, photos: AddDefectButtons };
+const ADD_BUTTONS = {
+  defects: AddDefectButtons,
+  checks: AddDefectButtons,
+  photos: AddDefectButtons,
+};
 
 interface DetailActionsProps {
   inspection: Inspection;

@@ -44,7 +44,7 @@ function useMenuActions(inspection: Inspection): MenuAction[] {
       label: 'Delete',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => void deleteInspection(inspection),
+      onPress: () => void deleteInspection(inspection, () => navigation.goBack()),
     },
   ];
 }

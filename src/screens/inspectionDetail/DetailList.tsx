@@ -43,7 +43,11 @@ function getItems({ defects }: Inspection, section: DetailSection): DetailItem[]
 const getItemKey = (item: DetailItem): string => (typeof item === 'string' ? item : item.id);
 const getItemType = (item: DetailItem): string => (typeof item === 'string' ? item : 'defect');
 
-export function DetailList({ inspection, section, onSectionChange }: DetailListProps): ReactElement {
+export function DetailList({
+  inspection,
+  section,
+  onSectionChange,
+}: DetailListProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { openDefectEditor } = useActions();
