@@ -7,6 +7,7 @@ import { createEditorActions, type EditorActions } from './editor/editorActions'
 import { createFileActions, type FileActions } from './fileActions';
 import { createGeneralPhotoActions, type GeneralPhotoActions } from './generalPhotoActions';
 import { createInspectionActions, type InspectionActions } from './inspectionActions';
+import { createInspectionFormActions, type InspectionFormActions } from './inspectionFormActions';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
 import { createReportActions, type ReportActions } from './reportActions';
 import { createRemarksActions, type RemarksActions } from './remarksActions';
@@ -21,6 +22,7 @@ export type Actions = CartonActions &
   FileActions &
   GeneralPhotoActions &
   InspectionActions &
+  InspectionFormActions &
   LifecycleActions &
   ReportActions &
   RemarksActions &
@@ -44,6 +46,7 @@ export function createAppStore(services: Services): AppStore {
       ...createFileActions(context),
       ...createGeneralPhotoActions(context),
       ...createInspectionActions(context),
+      ...createInspectionFormActions(context),
       ...createLifecycleActions(context),
       ...createReportActions(context),
       ...createRemarksActions(context),

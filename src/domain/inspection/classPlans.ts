@@ -12,11 +12,19 @@ import { SEVERITIES, type Severity } from './severity';
 /** A null plan means that the class is not inspected. */
 export type ClassPlans = Record<Severity, SamplingPlan | null>;
 
+export type ClassAqls = Pick<PlanParameters, 'aqlCritical' | 'aqlMajor' | 'aqlMinor'>;
+
+export const NO_INSPECTED_CLASS_MESSAGE = 'Inspect at least one class: choose an AQL for it';
+
 export const AQL_FIELD_NAMES = {
   critical: 'aqlCritical',
   major: 'aqlMajor',
   minor: 'aqlMinor',
 } as const;
+
+export function hasInspectedClass(aqls: ClassAqls): boolean {
+  return SEVERITIES.some((severity) => aqls[AQL_FIELD_NAMES[severity]] !== 'none');
+}
 
 export function formatClassAql(aql: ClassAql): string {
   if (aql === 'zero') return '0 allowed';

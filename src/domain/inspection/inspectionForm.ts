@@ -1,10 +1,15 @@
 import * as v from 'valibot';
 
 import { checkSchema, createStandardChecks } from '../checks/check';
+import { LOT_SIZE_RANGE } from '../sampling/lotSize';
 import { INSPECTION_TYPES, LEVELS } from '../sampling/parameters';
 import { calendarDateSchema } from '../schemaFields';
 import type { Settings } from '../settings/settings';
-import { classAqlEntries, earlierInspectionSchema } from './inspection';
+import { createTextFieldSchema } from '../text/textField';
+import { createWholeNumberFieldSchema } from '../text/wholeNumber';
+import { hasInspectedClass, NO_INSPECTED_CLASS_MESSAGE } from './classPlans';
+import { classAqlEntries, earlierInspectionSchema, type InspectionHeader } from './inspection';
+import { MAX_SHORT_TEXT_LENGTH } from './limits';
 
 /** The form as typed, valid or not. */
 const inspectionFormValuesSchema = v.object({
@@ -20,6 +25,33 @@ const inspectionFormValuesSchema = v.object({
   ...classAqlEntries,
 });
 export type InspectionFormValues = v.InferOutput<typeof inspectionFormValuesSchema>;
+
+const optionalTextSchema = createTextFieldSchema(MAX_SHORT_TEXT_LENGTH);
+
+/** Validates the form on Save. */
+export const validInspectionFormSchema: v.GenericSchema<InspectionFormValues, InspectionHeader> =
+  v.pipe(
+    v.object({
+      ...inspectionFormValuesSchema.entries,
+      title: createTextFieldSchema(
+        MAX_SHORT_TEXT_LENGTH,
+        'Enter a title, such as the product’s name',
+      ),
+      supplier: optionalTextSchema,
+      reference: optionalTextSchema,
+      buyer: optionalTextSchema,
+      factoryLocation: optionalTextSchema,
+      lotSize: createWholeNumberFieldSchema(LOT_SIZE_RANGE),
+    }),
+    v.forward(
+      v.partialCheck(
+        [['aqlCritical'], ['aqlMajor'], ['aqlMinor']],
+        (aqls) => hasInspectedClass(aqls),
+        NO_INSPECTED_CLASS_MESSAGE,
+      ),
+      ['aqlMinor'],
+    ),
+  );
 
 export const inspectionFormSchema = v.object({
   kind: v.literal('inspection'),
@@ -52,4 +84,14 @@ export function createBlankInspectionForm(
     checks: createStandardChecks(),
     earlierInspection: null,
   };
+}
+
+export function createCalculatorInspectionForm(
+  { defaultPlan, calculatorInputs }: Settings,
+  inspectionDate: string,
+): InspectionForm {
+  const { lotSizeText, level, aql, inspectionType } = calculatorInputs;
+  const form = createBlankInspectionForm(defaultPlan, inspectionDate);
+  const values = { ...form.values, lotSize: lotSizeText, level, inspectionType, aqlMajor: aql };
+  return { ...form, origin: 'calculator', values };
 }

@@ -14,6 +14,12 @@ export type Aql = (typeof AQLS)[number];
 export const INSPECTION_TYPES = ['normal', 'tightened', 'reduced'] as const;
 export type InspectionType = (typeof INSPECTION_TYPES)[number];
 
+export const INSPECTION_TYPE_LABELS: Record<InspectionType, string> = {
+  normal: 'Normal',
+  tightened: 'Tightened',
+  reduced: 'Reduced',
+};
+
 /** Z1.4 expresses an AQL above 10 in defects per hundred units only, not in percent defective. */
 export function isDefectsPerHundredUnits(aql: Aql): boolean {
   return Number(aql) > 10;

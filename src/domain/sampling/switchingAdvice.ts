@@ -1,4 +1,5 @@
 import type { Inspection } from '../inspection/inspection';
+import { sortInspections } from '../inspection/inspectionOrder';
 import { getVerdict } from '../inspection/verdict';
 import { normalizeSearchText } from '../text/searchText';
 import type { InspectionType } from './parameters';
@@ -51,15 +52,8 @@ function getSeries(inspections: readonly Inspection[], nextLot: NextLot): Inspec
   );
   // A restored copy and the record that it was kept beside are one lot.
   const ids = new Set(series.map(({ id }) => id));
-  return series
-    .filter(({ restoredFrom }) => !restoredFrom || !ids.has(restoredFrom.inspectionId))
-    .sort(compareNewestFirst);
-}
-
-function compareNewestFirst(first: Inspection, second: Inspection): number {
-  return (
-    second.inspectionDate.localeCompare(first.inspectionDate) ||
-    second.createdAt.localeCompare(first.createdAt)
+  return sortInspections(
+    series.filter(({ restoredFrom }) => !restoredFrom || !ids.has(restoredFrom.inspectionId)),
   );
 }
 

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isCountingDefects } from '../../domain/inspection/classPlans';
+import type { ClassAql } from '../../domain/inspection/inspection';
+import { useServices } from '../../providers/ServicesProvider';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import type { FieldProps } from '../Field';
+import { PickerField } from '../PickerField';
+import { Sheet } from '../Sheet';
+import { AqlGrid, type AqlGridProps } from './AqlGrid';
+
+interface AqlPickerProps<Value extends ClassAql> extends FieldProps, AqlGridProps<Value> {
+  valueText: string;
+  sheetTitle: string;
+}
+
+export function AqlPicker<Value extends ClassAql>({
+  options,
+  value,
+  onChange,
+  getPlan,
+  sheetTitle,
+  ...fieldProps
+}: AqlPickerProps<Value>): ReactElement {
+  const { haptics } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const groups = {
+    'Percent defective': options.filter((option) => !isCountingDefects(option)),
+    'Defects per 100 units': options.filter(isCountingDefects),
+  };
+  const hasPlans = options.some((option) => getPlan(option) !== null);
+
+  function handleChange(aql: Value): void {
+    haptics.playEffect('selection');
+    setIsOpen(false);
+    onChange(aql);
+  }
+
+  return (
+    <>
+      <PickerField {...fieldProps} icon="chevron-down" onPress={() => setIsOpen(true)} />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={sheetTitle}
+        message="The worst average quality that the buyer tolerates. Lower is stricter. Consumer goods usually take 2.5 for major defects and 4.0 for minor."
+      >
+        <View role="radiogroup" aria-label={sheetTitle} style={styles.groups}>
+          {Object.entries(groups).map(([name, groupOptions]) => (
+            <View key={name} style={styles.group}>
+              <View style={styles.groupHeader}>
+                <AppText variant="label" tone="secondary">
+                  {name}
+                </AppText>
+                {hasPlans && (
+                  <AppText variant="caption" tone="secondary">
+                    Sample size · Ac/Re
+                  </AppText>
+                )}
+              </View>
+              <AqlGrid
+                options={groupOptions}
+                value={value}
+                onChange={handleChange}
+                getPlan={getPlan}
+              />
+            </View>
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { gap: spacing.md },
+  group: { gap: spacing.xs },
+  groupHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
