@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
 import { InspectionListScreen } from '../screens/inspectionList/InspectionListScreen';
 import { HomeTabBar } from './HomeTabBar';
 import type { HomeTabParamList } from './routes';
@@ -14,6 +15,7 @@ export function HomeTabs(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
     >
       <Tab.Screen name="Inspections" component={InspectionListScreen} />
+      <Tab.Screen name="Calculator" component={CalculatorScreen} />
     </Tab.Navigator>
   );
 }

@@ -2,8 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { InspectionDetailScreen } from '../screens/inspectionDetail/InspectionDetailScreen';
+import { InspectionEditorScreen } from '../screens/inspectionEditor/InspectionEditorScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { RecoveredPhotosScreen } from '../screens/recoveredPhotos/RecoveredPhotosScreen';
+import { SamplingTableScreen } from '../screens/samplingTable/SamplingTableScreen';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackParamList } from './routes';
 
@@ -16,6 +18,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="RecoveredPhotos" component={RecoveredPhotosScreen} />
+      <Stack.Screen name="InspectionEditor" component={InspectionEditorScreen} />
+      <Stack.Screen name="SamplingTable" component={SamplingTableScreen} />
     </Stack.Navigator>
   );
 }

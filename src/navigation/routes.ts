@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SamplingInputs } from '../domain/sampling/samplingPlan';
+
 export type HomeTabParamList = {
   Inspections: undefined;
   Calculator: undefined;
@@ -18,7 +20,7 @@ export type RootStackParamList = {
   RemarksEditor: undefined;
   SignOff: undefined;
   Report: { inspectionId: string };
-  SamplingTable: undefined;
+  SamplingTable: SamplingInputs;
   Settings: undefined;
   Backup: { inspectionId: string } | undefined;
   Restore: undefined;

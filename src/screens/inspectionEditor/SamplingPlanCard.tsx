@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { ClassAqlRows } from '../../components/plan/ClassAqlRows';
+import { InspectionTypePicker } from '../../components/plan/InspectionTypePicker';
+import { LevelControl } from '../../components/plan/LevelControl';
+import { LotSizeField } from '../../components/plan/LotSizeField';
+import {
+  AQL_FIELD_NAMES,
+  getClassPlans,
+  getCountingNotes,
+  getTotalSampleSize,
+  hasInspectedClass,
+  type ClassAqls,
+} from '../../domain/inspection/classPlans';
+import type { PlanParameters } from '../../domain/inspection/inspection';
+import { parseLotSize } from '../../domain/sampling/lotSize';
+import { getCodeLetter } from '../../domain/sampling/samplingPlan';
+import { formatNumber } from '../../domain/text/numbers';
+import { spacing } from '../../theme';
+import type { InspectionFormApi } from './formTypes';
+
+function PullBadge({ parameters }: { parameters: PlanParameters }): ReactElement {
+  const sampleSize = formatNumber(getTotalSampleSize(getClassPlans(parameters)));
+  const codeLetter = getCodeLetter(parameters.lotSize, parameters.level);
+  return <Badge tone="primary" label={`Pull ${sampleSize} · letter ${codeLetter}`} />;
+}
+
+function PlanNotes({ parameters }: { parameters: PlanParameters }): ReactElement {
+  const { lotSize } = parameters;
+  return (
+    <>
+      {getTotalSampleSize(getClassPlans(parameters)) === lotSize && (
+        <Notice
+          icon="layers-outline"
+          title="Inspect 100%"
+          message={`The sample is the whole lot of ${formatNumber(lotSize)} units.`}
+        />
+      )}
+      {getCountingNotes(parameters).map((note) => (
+        <Notice key={note} tone="primary" message={note} />
+      ))}
+    </>
+  );
+}
+
+export function SamplingPlanCard({ form }: { form: InspectionFormApi }): ReactElement {
+  const { control, setValue, trigger } = form;
+  const { errors, isSubmitted } = useFormState({ control });
+  const [lotSizeText, level, inspectionType, aqlCritical, aqlMajor, aqlMinor] = useWatch({
+    control,
+    name: ['lotSize', 'level', 'inspectionType', 'aqlCritical', 'aqlMajor', 'aqlMinor'],
+  });
+  const aqls = { aqlCritical, aqlMajor, aqlMinor };
+  const lotSize = parseLotSize(lotSizeText);
+  const lot = lotSize.ok ? { lotSize: lotSize.value, level, inspectionType } : undefined;
+  const parameters = lot && hasInspectedClass(aqls) ? { ...lot, ...aqls } : undefined;
+
+  function setAqls(changes: Partial<ClassAqls>): void {
+    for (const name of Object.values(AQL_FIELD_NAMES)) setValue(name, changes[name] ?? aqls[name]);
+    // The rule that spans the three classes reports its error on the last.
+    void trigger('aqlMinor');
+  }
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading">
+          Sampling plan
+        </AppText>
+        {parameters && <PullBadge parameters={parameters} />}
+      </View>
+      <Controller
+        control={control}
+        name="lotSize"
+        render={({ field: { ref, onChange, onBlur } }) => (
+          <LotSizeField
+            ref={ref}
+            value={lotSizeText}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            isRequired={isSubmitted}
+          />
+        )}
+      />
+      <LevelControl
+        value={level}
+        onChange={(value) => setValue('level', value)}
+        accessory={
+          <InspectionTypePicker
+            value={inspectionType}
+            onChange={(value) => setValue('inspectionType', value)}
+          />
+        }
+      />
+      <ClassAqlRows aqls={aqls} onChange={setAqls} lot={lot} error={errors.aqlMinor?.message} />
+      {parameters && <PlanNotes parameters={parameters} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minHeight: 24,
+  },
+});
