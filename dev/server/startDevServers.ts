@@ -1,19 +1,38 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
+import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import { SCENARIO_DESCRIPTIONS } from '../scenarios/scenarioNames';
 import { EXPO_CLI_PATH, PROJECT_DIRECTORY } from './paths';
 import { startPreviewServer } from './previewServer';
 
-function getPort(variableName: string, defaultPort: number): number {
+const METRO_POLL_INTERVAL_MS = 250;
+
+/** Expo would offer another port if its own were in use, and the proxy would not follow it. */
+async function getAvailablePort(variableName: string, defaultPort: number): Promise<number> {
   const value = process.env[variableName];
   const port = value ? Number(value) : defaultPort;
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
     throw new RangeError(`${variableName} must be an integer from 1 to 65535, received ${value}`);
   }
+  const server = createServer().listen(port, '127.0.0.1');
+  await once(server, 'listening').catch((error: unknown) => {
+    throw new Error(
+      `Port ${port} is unavailable. Set ${variableName} to another. ${String(error)}`,
+    );
+  });
+  await once(server.close(), 'close');
   return port;
+}
+
+async function waitForMetro(metroUrl: string): Promise<void> {
+  while (!(await fetch(`${metroUrl}/status`).catch(() => null))?.ok) {
+    await sleep(METRO_POLL_INTERVAL_MS);
+  }
 }
 
 function printScenarios(previewUrl: string): void {
@@ -21,15 +40,23 @@ function printScenarios(previewUrl: string): void {
   for (const [name, description] of Object.entries(SCENARIO_DESCRIPTIONS)) {
     console.log(`  ${name.padEnd(21)}${description}`);
   }
-  console.log(`\nBrowser preview: ${previewUrl}\n`);
+  console.log();
 }
 
 async function startDevServers(): Promise<void> {
-  const metroPort = getPort('METRO_PORT', 8081);
+  const metroPort = await getAvailablePort('METRO_PORT', 8081);
+  const metroUrl = `http://127.0.0.1:${metroPort}`;
   const previewServer = await startPreviewServer({
-    port: getPort('PREVIEW_PORT', 8090),
+    port: await getAvailablePort('PREVIEW_PORT', 8090),
     bundleUrl: '/dev/index.bundle?platform=web&dev=true',
-    bundleHandler: createProxyMiddleware({ target: `http://127.0.0.1:${metroPort}`, ws: true }),
+    bundleHandler: express
+      .Router()
+      // The page can be opened before Metro has started.
+      .get('/dev/index.bundle', async (_request, _response, next) => {
+        await waitForMetro(metroUrl);
+        next();
+      })
+      .use(createProxyMiddleware({ target: metroUrl, ws: true })),
   });
   printScenarios(previewServer.url);
 
@@ -42,6 +69,10 @@ async function startDevServers(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM'] as const) {
     process.on(signal, () => expoProcess.kill(signal));
   }
+  void waitForMetro(metroUrl).then(() => {
+    // Expo also prints a "Web" address, which serves the phone's entry point.
+    console.log(`\nBrowser preview: ${previewServer.url} (use this, not Expo's Web address)\n`);
+  });
   await once(expoProcess, 'exit');
   await previewServer.close();
   process.exit(expoProcess.exitCode ?? 0);
