@@ -1,6 +1,5 @@
 import type { ScreenshotEntry } from '../screenshotEntry';
 
 export const entries: ScreenshotEntry[] = [
-  { name: 'launch-first' },
-  { name: 'launch-demo', scenario: 'demo' },
+  { name: 'launch-store-unreadable', scenario: 'store-unreadable' },
 ];
