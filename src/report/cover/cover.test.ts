@@ -191,6 +191,10 @@ describe('the order of sections', () => {
     expect(renderText({ remarks, defects })).toMatch(/Remarks.*Defects found/);
   });
 
+  it('keeps a short identification first when the remarks run past page 1', () => {
+    expect(renderText({ remarks: 'Line\n'.repeat(100) })).toMatch(/Supplier.*AQL verdict.*Remarks/);
+  });
+
   it('has the verdict and remarks before a long identification', () => {
     const text = '宁'.repeat(200);
     const header = {

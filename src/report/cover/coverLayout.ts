@@ -21,6 +21,8 @@ const COVER_PHOTO_HEIGHT = 185;
 const SECTION_HEADING_HEIGHT = 43;
 const ROW_SPACING = 11;
 const ROW_HEIGHT = LINE_HEIGHT + ROW_SPACING;
+/** Longer remarks may continue on page 2, rather than displace an identification that fits. */
+const MAX_RESERVED_REMARKS_HEIGHT = 200;
 
 function sumHeights<Item>(items: readonly Item[], getHeight: (item: Item) => number): number {
   return items.reduce((total, item) => total + getHeight(item), 0);
@@ -74,13 +76,14 @@ function estimateDefectTableHeight({ inspection: { defects } }: ReportContent): 
 export function getCoverLayout(content: ReportContent, verdict: Verdict): CoverLayout {
   const { height } = PAGE_SIZES[content.settings.paperSize];
   const pageHeight = (height - 2 * PAGE_MARGIN) * WEBKIT_PIXELS_PER_POINT;
-  const heightWithoutDefects =
-    MASTHEAD_HEIGHT +
-    estimateIdentificationHeight(content) +
-    estimateVerdictHeight(content, verdict) +
-    estimatePlanHeight(content, verdict) +
-    estimateRemarksHeight(content);
-  if (heightWithoutDefects > pageHeight) return 'longText';
-  const totalHeight = heightWithoutDefects + estimateDefectTableHeight(content);
-  return totalHeight > pageHeight ? 'longDefectTable' : 'singlePage';
+  const remainingHeight =
+    pageHeight -
+    MASTHEAD_HEIGHT -
+    estimateIdentificationHeight(content) -
+    estimateVerdictHeight(content, verdict) -
+    estimatePlanHeight(content, verdict);
+  const remarksHeight = estimateRemarksHeight(content);
+  if (remainingHeight < Math.min(remarksHeight, MAX_RESERVED_REMARKS_HEIGHT)) return 'longText';
+  const isSinglePage = remainingHeight >= remarksHeight + estimateDefectTableHeight(content);
+  return isSinglePage ? 'singlePage' : 'longDefectTable';
 }

@@ -23,7 +23,7 @@ const STARTING_STATE: ExportState = { status: 'building', progress: null };
 
 /** Exports on mount, and cancels on unmount. */
 export function useReportExport(inspectionId: string): ReportExportControl {
-  const { exportReport } = useActions();
+  const actions = useActions();
   const [state, setState] = useState<ExportState>(STARTING_STATE);
   const [report, setReport] = useState<ReadyReport | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
@@ -36,15 +36,17 @@ export function useReportExport(inspectionId: string): ReportExportControl {
       const onProgress = (progress: ExportProgress): void => {
         if (!signal.aborted) setState({ status: 'building', progress });
       };
-      void exportReport(inspectionId, { signal, onProgress, shouldRegenerate }).then((result) => {
-        if (signal.aborted) return;
-        // Photo reads that outlast a failure must not report progress.
-        controller.abort();
-        if (result.status === 'ready') setReport(result);
-        setState({ status: result.status });
-      });
+      void actions
+        .exportReport(inspectionId, { signal, onProgress, shouldRegenerate })
+        .then((result) => {
+          if (signal.aborted) return;
+          // Photo reads that outlast a failure must not report progress.
+          controller.abort();
+          if (result.status === 'ready') setReport(result);
+          setState({ status: result.status });
+        });
     },
-    [exportReport, inspectionId],
+    [actions, inspectionId],
   );
 
   useEffect(() => {

@@ -44,7 +44,7 @@ const PREVIEW_PROBLEMS = {
 
 /** Opens one system sheet at a time, and says why if it could not be opened. */
 export function useReportFile(): ReportFileControl {
-  const { shareReport, showReportPages } = useActions();
+  const actions = useActions();
   const { showMessage } = useDialog();
   const isOpeningRef = useRef(false);
 
@@ -61,8 +61,8 @@ export function useReportFile(): ReportFileControl {
 
   return {
     share: (reportExport) =>
-      void openSheet(async () => SHARE_PROBLEMS[await shareReport(reportExport)]),
+      void openSheet(async () => SHARE_PROBLEMS[await actions.shareReport(reportExport)]),
     showPages: (reportExport) =>
-      void openSheet(async () => PREVIEW_PROBLEMS[await showReportPages(reportExport)]),
+      void openSheet(async () => PREVIEW_PROBLEMS[await actions.showReportPages(reportExport)]),
   };
 }
