@@ -2,6 +2,9 @@ import type { ImagePicker, ImageProcessor } from '../../src/services/types';
 import { createFakeImage, decodeFakeImage } from './fakeImage';
 import { createPendingPromise, type FakeProcess } from './fakeProcess';
 
+/** The IEND chunk's type and checksum, by which the app recognizes a complete PNG. */
+const PNG_TRAILER = Buffer.from('49454e44ae426082', 'hex');
+
 export function createFakeImagePicker(appProcess: FakeProcess): ImagePicker {
   const { device } = appProcess;
 
@@ -42,7 +45,8 @@ export function createFakeImageProcessor(appProcess: FakeProcess): ImageProcesso
         const scale = Math.min(1, request.maxLongEdge / Math.max(source.width, source.height));
         const width = Math.round((isRotated ? source.height : source.width) * scale);
         const height = Math.round((isRotated ? source.width : source.height) * scale);
-        const bytes = createFakeImage({ label: source.label, width, height });
+        const image = createFakeImage({ label: source.label, width, height });
+        const bytes = request.format === 'png' ? Buffer.concat([image, PNG_TRAILER]) : image;
         const extension = request.format === 'png' ? 'png' : 'jpg';
         const uri = device.createTemporaryUri('ImageManipulator', extension);
         device.writeFile(uri, device.truncatesImages ? bytes.subarray(0, -8) : bytes);

@@ -6,6 +6,7 @@ import { InspectionEditorScreen } from '../screens/inspectionEditor/InspectionEd
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { RecoveredPhotosScreen } from '../screens/recoveredPhotos/RecoveredPhotosScreen';
 import { SamplingTableScreen } from '../screens/samplingTable/SamplingTableScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackParamList } from './routes';
 
@@ -20,6 +21,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="RecoveredPhotos" component={RecoveredPhotosScreen} />
       <Stack.Screen name="InspectionEditor" component={InspectionEditorScreen} />
       <Stack.Screen name="SamplingTable" component={SamplingTableScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,6 +9,7 @@ import { createGeneralPhotoActions, type GeneralPhotoActions } from './generalPh
 import { createInspectionActions, type InspectionActions } from './inspectionActions';
 import { createInspectionFormActions, type InspectionFormActions } from './inspectionFormActions';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
+import { createLogoActions, type LogoActions } from './logoActions';
 import { createReportActions, type ReportActions } from './reportActions';
 import { createRemarksActions, type RemarksActions } from './remarksActions';
 import { createSettingsActions, type SettingsActions } from './settingsActions';
@@ -24,6 +25,7 @@ export type Actions = CartonActions &
   InspectionActions &
   InspectionFormActions &
   LifecycleActions &
+  LogoActions &
   ReportActions &
   RemarksActions &
   SettingsActions &
@@ -48,6 +50,7 @@ export function createAppStore(services: Services): AppStore {
       ...createInspectionActions(context),
       ...createInspectionFormActions(context),
       ...createLifecycleActions(context),
+      ...createLogoActions(context),
       ...createReportActions(context),
       ...createRemarksActions(context),
       ...createSettingsActions(context),

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 
 import { classAqlEntries } from '../inspection/inspection';
+import { MAX_SHORT_TEXT_LENGTH } from '../inspection/limits';
 import { AQLS, INSPECTION_TYPES, LEVELS } from '../sampling/parameters';
 import { createIntegerSchema, timestampSchema } from '../schemaFields';
+import { createTextFieldSchema } from '../text/textField';
 
 export const settingsSchema = v.object({
   inspectorName: v.string(),
@@ -28,6 +30,13 @@ export const settingsSchema = v.object({
   backupReminderDismissedAt: v.nullable(timestampSchema),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export type Logo = NonNullable<Settings['logo']>;
+
+export type TextSettingName = 'inspectorName' | 'company' | 'contact';
+
+/** Validates a text setting as typed. */
+export const textSettingSchema = createTextFieldSchema(MAX_SHORT_TEXT_LENGTH);
 
 export const DEFAULT_SETTINGS: Settings = {
   inspectorName: '',

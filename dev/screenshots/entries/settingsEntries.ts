@@ -1,0 +1,79 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import type { ScreenshotEntry } from '../screenshotEntry';
+
+const LOGO_PATH = path.join(__dirname, '../../../assets/splash-icon.png');
+
+async function openSettings(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('heading', { name: 'Your reports' }).waitFor();
+}
+
+async function chooseLogo(
+  page: Page,
+  file: string | { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add logo' }).click();
+  await (await fileChooser).setFiles(file);
+}
+
+export const entries: ScreenshotEntry[] = [
+  { name: 'settings-empty', steps: openSettings },
+  {
+    name: 'settings-filled',
+    scenario: 'demo',
+    async steps(page) {
+      await openSettings(page);
+      await chooseLogo(page, LOGO_PATH);
+      await page.getByRole('img', { name: 'Your logo' }).waitFor();
+    },
+  },
+  {
+    name: 'settings-text-too-long',
+    async steps(page) {
+      await openSettings(page);
+      await page.getByLabel('Company').fill('Harbour Quality Control '.repeat(9));
+      await page.getByText('Shorten this').waitFor();
+    },
+  },
+  {
+    name: 'settings-library-denied',
+    scenario: 'library-denied',
+    async steps(page) {
+      await openSettings(page);
+      await page.getByRole('button', { name: 'Add logo' }).click();
+      await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'settings-logo-unreadable',
+    async steps(page) {
+      await openSettings(page);
+      await chooseLogo(page, { name: 'logo.png', mimeType: 'image/png', buffer: Buffer.from('-') });
+      await page.getByText('Choose a PNG or JPEG picture').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'settings-plan-refused',
+    async steps(page) {
+      await openSettings(page);
+      for (const name of [/^Critical,/, /^Major,/, /^Minor,/]) {
+        await page.getByRole('button', { name }).click();
+        const option = page.getByRole('radio', { name: 'Not inspected' });
+        await option.click();
+        await option.waitFor({ state: 'detached' });
+      }
+      await page.getByText('at least one class').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'settings-privacy',
+    async steps(page) {
+      await openSettings(page);
+      await page.getByText(/^Lotmark \d/).scrollIntoViewIfNeeded();
+    },
+  },
+];

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/inspection/limits';
+import { textSettingSchema, type TextSettingName } from '../../domain/settings/settings';
+import { useActions, useAppState } from '../../providers/AppStoreProvider';
+
+interface TextSettingProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string;
+  characterLimit?: number;
+}
+
+/** Returns the props of a `TextField` that saves its text, trimmed, on each valid change. */
+export function useTextSetting(name: TextSettingName): TextSettingProps {
+  const { updateSettings } = useActions();
+  const savedText = useAppState((state) => state.settings[name]);
+  const [typedText, setTypedText] = useState(savedText);
+
+  function onChangeText(text: string): void {
+    setTypedText(text);
+    const { success, output } = v.safeParse(textSettingSchema, text);
+    if (success && output !== savedText) void updateSettings({ [name]: output });
+  }
+
+  const result = v.safeParse(textSettingSchema, typedText);
+  if (!result.success) {
+    const error = result.issues[0].message;
+    return { value: typedText, onChangeText, error, characterLimit: MAX_SHORT_TEXT_LENGTH };
+  }
+  // Restoring a backup can replace the saved text while this screen is mounted.
+  return { value: result.output === savedText ? typedText : savedText, onChangeText };
+}
