@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DefectEditorScreen } from '../screens/defectEditor/DefectEditorScreen';
 import { InspectionDetailScreen } from '../screens/inspectionDetail/InspectionDetailScreen';
 import { InspectionEditorScreen } from '../screens/inspectionEditor/InspectionEditorScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
@@ -17,6 +18,7 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+      <Stack.Screen name="DefectEditor" component={DefectEditorScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="RecoveredPhotos" component={RecoveredPhotosScreen} />
       <Stack.Screen name="InspectionEditor" component={InspectionEditorScreen} />

@@ -10,7 +10,7 @@ import type { Refusal } from './refusal';
 export type MergeLimit = 'quantity' | 'photos' | 'notes';
 
 type DefectKind = Pick<DefectFields, 'severity' | 'description'>;
-type MergeSource = Pick<DefectFields, 'quantity' | 'notes'> & { photoCount: number };
+export type MergeSource = Pick<DefectFields, 'quantity' | 'notes'> & { photoCount: number };
 
 function isSameKind(first: DefectKind, second: DefectKind): boolean {
   return (

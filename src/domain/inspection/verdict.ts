@@ -1,6 +1,7 @@
 import type { SamplingPlan } from '../sampling/samplingPlan';
 import { formatCount, formatNumber } from '../text/numbers';
 import { AQL_FIELD_NAMES, getClassPlans, isCountingDefects } from './classPlans';
+import type { Defect } from './defect';
 import type { ClassAql, Inspection, PlanParameters } from './inspection';
 import { SEVERITIES, type Severity } from './severity';
 
@@ -35,7 +36,9 @@ export interface Verdict {
   unclassifiedCount: number;
 }
 
-export type VerdictInput = PlanParameters & Pick<Inspection, 'status' | 'defects'>;
+export interface VerdictInput extends PlanParameters, Pick<Inspection, 'status'> {
+  defects: readonly Pick<Defect, 'severity' | 'quantity'>[];
+}
 
 function getClassState(plan: SamplingPlan | null, count: number): ClassResult['state'] {
   if (!plan) return 'notInspected';

@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { TextField } from '../../components/TextField';
+import type { Inspection } from '../../domain/inspection/inspection';
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/inspection/limits';
+import {
+  suggestDescriptions,
+  type DescriptionIndex,
+} from '../../domain/suggestions/descriptionSuggestions';
+import { spacing } from '../../theme';
+import { CommonDefectsSheet } from './CommonDefectsSheet';
+import type { DefectControl } from './defectControl';
+
+const MAX_SINGLE_LINE_LENGTH = 32;
+
+interface DescriptionFieldProps {
+  control: DefectControl;
+  inspection: Inspection;
+  index: DescriptionIndex;
+}
+
+export function DescriptionField({
+  control,
+  inspection,
+  index,
+}: DescriptionFieldProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name: 'description' });
+  // Only typing narrows the chips, so that a wrong chip is corrected by tapping the right one.
+  const [query, setQuery] = useState(value);
+  // Fixed at mount: iOS replaces the native input, and drops its focus, when this changes.
+  const [isMultiline] = useState(value.length > MAX_SINGLE_LINE_LENGTH);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const suggestions = suggestDescriptions(index, query);
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        ref={ref}
+        label="Description"
+        placeholder="What is wrong?"
+        characterLimit={MAX_SHORT_TEXT_LENGTH}
+        multiline={isMultiline}
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        value={value}
+        error={fieldState.error?.message}
+        onBlur={onBlur}
+        onChangeText={(text) => {
+          setQuery(text);
+          onChange(text);
+        }}
+      />
+      {suggestions.length > 0 && (
+        // The key scrolls the row back to its best match.
+        <ChipRow key={query} label="Suggested descriptions">
+          {query === '' && (
+            <Chip
+              label="Browse"
+              accessibilityLabel="Browse common defects"
+              icon="list"
+              onPress={() => setIsSheetOpen(true)}
+            />
+          )}
+          {suggestions.map((description) => (
+            <Chip key={description} label={description} onPress={() => onChange(description)} />
+          ))}
+        </ChipRow>
+      )}
+      {isSheetOpen && (
+        <CommonDefectsSheet
+          inspection={inspection}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+});
