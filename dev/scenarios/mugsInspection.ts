@@ -28,18 +28,18 @@ function buildMugDefects(now: Date, isCompleted: boolean): Defect[] {
       photoNames: ['rim_chip_1', 'rim_chip_2'],
     },
     {
-      description: 'Crack in body',
-      severity: 'major',
-      quantity: 2,
-      minutesAgo: 252,
-      photoNames: ['body_crack_1', 'body_crack_2'],
-    },
-    {
       description: 'Pinholes in glaze',
       severity: 'minor',
       quantity: 4,
       minutesAgo: 192,
       photoNames: ['glaze_pinholes_1', 'glaze_pinholes_2'],
+    },
+    {
+      description: 'Crack in body',
+      severity: 'major',
+      quantity: 2,
+      minutesAgo: 252,
+      photoNames: ['body_crack_1', 'body_crack_2'],
     },
     {
       description: 'Dark spots inside',
