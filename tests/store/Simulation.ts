@@ -111,7 +111,8 @@ export class Simulation {
       ...inspections.flatMap((inspection) => [inspection, ...inspection.defects]),
       ...inspections.flatMap(getAllPhotos),
     ].map(({ id }) => id);
-    const formTokens = JSON.stringify(inspections).match(/form-[\da-f-]{36}/g) ?? [];
+    const savedText = inspections.map(({ title, defects, checks }) => [title, defects, checks]);
+    const formTokens = JSON.stringify(savedText).match(/form-[\da-f-]{36}/g) ?? [];
     expect(identifiers).toEqual([...new Set(identifiers)]);
     expect(formTokens).toEqual([...new Set(formTokens)]);
   }

@@ -8,6 +8,9 @@ import { FORM_COMMANDS, LIST_COMMANDS } from './userCommands';
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 200);
 const TIMEOUT_MS = 60_000 + SEQUENCE_COUNT * 200;
 
+// Real timers would make a sequence depend on its speed, and outlive the processes that it kills.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+
 const faultArbitrary = fc.option(
   fc.record({
     kind: fc.constantFrom('fail', 'rejectWrites', 'kill'),
@@ -38,7 +41,7 @@ async function runSequence(steps) {
 
   await simulation.relaunch();
   simulation.verifyNoOrphans();
-  simulation.services.kill();
+  jest.clearAllTimers();
 }
 
 it(
