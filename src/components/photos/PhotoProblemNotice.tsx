@@ -52,11 +52,11 @@ function getProblemText(problem: PhotoProblem, failedCount: number, limit: numbe
 
 /** Says why the open editor did not get a photo. Draws nothing if there is no problem. */
 export function PhotoProblemNotice({ session }: { session: EditorSession }): ReactElement | null {
-  const { openAppSettings, retryFailedImages } = useActions();
+  const actions = useActions();
   const failedCount = session.failedImages.length;
   const hasRoom = getFreePhotoSlotCount(session) > 0;
   const retryActions =
-    failedCount > 0 && hasRoom ? [{ label: 'Retry', onPress: retryFailedImages }] : [];
+    failedCount > 0 && hasRoom ? [{ label: 'Retry', onPress: () => actions.retryFailedImages() }] : [];
   const problem = session.photoProblem === 'limitExceeded' && hasRoom ? null : session.photoProblem;
 
   if (problem === null) {
@@ -65,7 +65,7 @@ export function PhotoProblemNotice({ session }: { session: EditorSession }): Rea
     return failedCount > 0 ? <Notice isAlert title={title} actions={retryActions} /> : null;
   }
   const isDenied = problem === 'cameraDenied' || problem === 'libraryDenied';
-  const settingsAction = { label: 'Open Settings', onPress: () => void openAppSettings() };
+  const settingsAction = { label: 'Open Settings', onPress: () => void actions.openAppSettings() };
   return (
     <Notice
       isAlert

@@ -24,7 +24,7 @@ interface PhotoSourceTilesProps {
 /** The open editor's Camera and Gallery buttons, as siblings for a row that the caller provides. */
 export function PhotoSourceTiles({ session, tileStyle }: PhotoSourceTilesProps): ReactElement {
   const { color, tint } = useTheme().tones.primary;
-  const { pickEditorPhotos } = useActions();
+  const actions = useActions();
   const isFull = getFreePhotoSlotCount(session) <= 0;
   return (
     <>
@@ -35,7 +35,7 @@ export function PhotoSourceTiles({ session, tileStyle }: PhotoSourceTilesProps):
           disabled={isFull}
           onPress={() => {
             Keyboard.dismiss();
-            void pickEditorPhotos(source);
+            void actions.pickEditorPhotos(source);
           }}
           style={[styles.tile, { borderColor: color, backgroundColor: tint }, tileStyle]}
         >

@@ -48,14 +48,14 @@ function ViewerContent({
   onIndexChange,
   onClose,
 }: ViewerContentProps): ReactElement {
-  const { updateEditorPhotos } = useActions();
+  const actions = useActions();
   const { confirm } = useDialog();
   const [selectedTool, setSelectedTool] = useState<DrawingTool | null>(null);
   const isMissing = usePhotoUri(photo.filePath, 'full') === null;
   const tool = isMissing ? null : selectedTool;
 
   function updateAnnotations(update: (annotations: Annotation[]) => Annotation[]): void {
-    updateEditorPhotos((editorPhotos) =>
+    actions.updateEditorPhotos((editorPhotos) =>
       editorPhotos.map((other) =>
         other.id === photo.id ? { ...other, annotations: update(other.annotations) } : other,
       ),
@@ -70,7 +70,7 @@ function ViewerContent({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    updateEditorPhotos((editorPhotos) => editorPhotos.filter(({ id }) => id !== photo.id));
+    actions.updateEditorPhotos((editorPhotos) => editorPhotos.filter(({ id }) => id !== photo.id));
     if (photos.length === 1) onClose();
   }
 
