@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { ClassAqlRows } from '../../components/plan/ClassAqlRows';
 import { LevelControl } from '../../components/plan/LevelControl';
-import { hasInspectedClass, NO_INSPECTED_CLASS_MESSAGE } from '../../domain/inspection/classPlans';
+import { hasInspectedClass } from '../../domain/inspection/classPlans';
 import type { Settings } from '../../domain/settings/settings';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
 import { CardHeading } from './CardHeading';
@@ -22,15 +22,12 @@ export function DefaultPlanCard(): ReactElement {
 
   return (
     <Card>
-      <CardHeading
-        title="Default sampling plan"
-        caption="New inspections start with this. Saved ones keep their own."
-      />
+      <CardHeading title="Default sampling plan" caption="Applies to new inspections only." />
       <LevelControl value={defaultPlan.level} onChange={(level) => changePlan({ level })} />
       <ClassAqlRows
         aqls={defaultPlan}
         onChange={changePlan}
-        error={isRefused ? NO_INSPECTED_CLASS_MESSAGE : undefined}
+        error={isRefused ? 'Not changed: at least one class must be inspected' : undefined}
       />
     </Card>
   );

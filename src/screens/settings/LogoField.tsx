@@ -14,8 +14,8 @@ import type { LogoProblem } from '../../store/logoActions';
 import { lightTheme, radius, spacing, useTheme } from '../../theme';
 import { useLogoPicker } from './useLogoPicker';
 
-const PROBLEM_TEXTS: Record<LogoProblem, { title: string; message: string }> = {
-  libraryDenied: { title: 'Photo library access is off', message: 'Allow it to choose a logo.' },
+const PROBLEM_TEXTS: Record<LogoProblem, { title: string; message?: string }> = {
+  libraryDenied: { title: 'Photo library access is off' },
   pickerFailed: {
     title: 'No logo was added',
     message: 'Try again. A picture kept in the cloud needs a connection.',

@@ -12,7 +12,7 @@ const STATEMENTS: readonly { icon: IconName; text: string }[] = [
     icon: 'lock-closed-outline',
     text: 'Inspections, photos and reports are stored on this phone. Lotmark sends nothing unless you share it.',
   },
-  { icon: 'location-outline', text: 'Photos are saved without their location.' },
+  { icon: 'image-outline', text: 'Photos are saved without their location.' },
   Platform.OS === 'ios'
     ? {
         icon: 'cloud-outline',

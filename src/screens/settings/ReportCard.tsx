@@ -69,7 +69,7 @@ export function ReportCard(): ReactElement {
         {...contact}
         ref={contactRef}
         label="Contact"
-        placeholder="Email or phone number"
+        placeholder="Email or phone"
         autoCapitalize="none"
         autoCorrect={false}
       />

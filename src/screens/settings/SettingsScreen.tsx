@@ -12,7 +12,7 @@ import { ReportCard } from './ReportCard';
 export function SettingsScreen(): ReactElement {
   const hasUnreadableSettings = useAppState((state) => state.hasUnreadableSettings);
   return (
-    <ScrollScreen header={<ScreenHeader title="Settings" />}>
+    <ScrollScreen header={<ScreenHeader title="Settings" subtitle="Changes are saved as you go" />}>
       {hasUnreadableSettings && (
         <Notice
           title="Your saved settings could not be read"
