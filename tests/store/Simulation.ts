@@ -1,13 +1,16 @@
 import { getAllPhotos, getFilePaths } from '../../src/domain/inspection/inspection';
 import { createAppStore } from '../../src/store/createAppStore';
 import { flushBackgroundWork } from './storeHarness';
-import { FORM_COMMANDS, LIST_COMMANDS } from './userCommands';
+import { FORM_COMMANDS, getFormToken, LIST_COMMANDS } from './userCommands';
 
 const WRITE_METHODS = ['setItem', 'removeItem'];
 
-function getSnapshotFilePaths({ editor, unfinishedEditors }) {
-  const editors = editor ? [editor, ...unfinishedEditors] : unfinishedEditors;
-  return editors.flatMap(({ photos }) => photos.map(({ filePath }) => filePath));
+function getEditors({ editor, unfinishedEditors }) {
+  return editor ? [editor, ...unfinishedEditors] : unfinishedEditors;
+}
+
+function getSnapshotFilePaths(state) {
+  return getEditors(state).flatMap(({ photos }) => photos.map(({ filePath }) => filePath));
 }
 
 /** Runs user commands against the real store on a fake phone, and checks it after each launch. */
@@ -99,7 +102,8 @@ export class Simulation {
   }
 
   verifyLoadedRecords() {
-    const { inspections, unreadableInspectionIds } = this.store.state.getState();
+    const state = this.store.state.getState();
+    const { inspections, unreadableInspectionIds } = state;
     for (const [id, versions] of this.permittedVersions) {
       if (unreadableInspectionIds.includes(id)) continue;
       const loaded = inspections.find((inspection) => inspection.id === id);
@@ -115,6 +119,7 @@ export class Simulation {
     const formTokens = JSON.stringify(savedText).match(/form-[\da-f-]{36}/g) ?? [];
     expect(identifiers).toEqual([...new Set(identifiers)]);
     expect(formTokens).toEqual([...new Set(formTokens)]);
+    for (const editor of getEditors(state)) expect(formTokens).not.toContain(getFormToken(editor));
   }
 
   getReferencedFilePaths() {

@@ -3,7 +3,7 @@ function selectItem(items, index) {
 }
 
 /** Unique to one form and stable across its recovery, so that a form saved twice is visible. */
-function getFormToken(editor) {
+export function getFormToken(editor) {
   return `form-${editor.id}`;
 }
 

@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { isOnHold } from '../../domain/checks/checkSummary';
 import type { Inspection } from '../../domain/inspection/inspection';
-import { getVerdict } from '../../domain/inspection/verdict';
+import { getReinspectionOutcome } from '../../domain/inspection/inspectionCopies';
 import { formatDate } from '../../domain/text/dates';
 import { useDeleteInspection } from '../../hooks/useDeleteInspection';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
@@ -18,7 +17,6 @@ function useMenuActions(inspection: Inspection): MenuAction[] {
   const { openEditor } = useOpenEditor();
   const deleteInspection = useDeleteInspection();
   const inspectionId = inspection.id;
-  const { outcome } = getVerdict(inspection);
 
   const reinspect: MenuAction = {
     label: 'Re-inspect',
@@ -27,7 +25,7 @@ function useMenuActions(inspection: Inspection): MenuAction[] {
     onPress: () => openEditor(() => actions.openReinspectionEditor(inspectionId)),
   };
   return [
-    ...(outcome === 'reject' || isOnHold(outcome, inspection.checks) ? [reinspect] : []),
+    ...(getReinspectionOutcome(inspection) ? [reinspect] : []),
     {
       label: 'Duplicate',
       description: 'The same header, plan and checks, with no findings',
