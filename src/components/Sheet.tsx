@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,7 +27,9 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
     <BottomSheetBackdrop
       {...props}
       accessible={false}
-      accessibilityRole="none"
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
@@ -61,15 +63,21 @@ export function Sheet({
 }: SheetProps & { children: ReactNode }): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
   if (!isOpen) return null;
+
+  const slideDown = (): void => sheetRef.current?.close();
   return (
-    <Overlay label={title} onRequestClose={onClose}>
+    <Overlay label={title} onRequestClose={slideDown}>
       <BottomSheet
+        ref={sheetRef}
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
-        accessibilityRole="none"
+        accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         topInset={top + spacing.xl}
         backdropComponent={Backdrop}
         backgroundComponent={Background}
@@ -84,7 +92,7 @@ export function Sheet({
                 <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
                   {title}
                 </AppText>
-                <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
+                <IconButton icon="close" label="Close" tone="secondary" onPress={slideDown} />
               </View>
               {message ? <AppText tone="secondary">{message}</AppText> : null}
             </View>

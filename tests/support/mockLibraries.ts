@@ -18,10 +18,15 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 // `Sheet` mounts the sheet only while it is open, so this mock can always render its children.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const library = require('@gorhom/bottom-sheet/mock');
+  class BottomSheet extends library.default {
+    close() {
+      this.props.onClose();
+    }
+  }
+  return { ...library, __esModule: true, default: BottomSheet };
+});
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 

@@ -33,8 +33,9 @@ export const entries: ScreenshotEntry[] = [
     name: 'list-storage-full',
     scenario: 'storage-full',
     async steps(page) {
-      await page.getByRole('button', { name: /^Stoneware mugs/ }).click({ delay: 900 });
-      await page.getByRole('button', { name: 'Delete' }).click();
+      await page.getByRole('button', { name: /^Stoneware mugs/ }).click();
+      await page.getByRole('button', { name: 'Add one to Chip on rim' }).click();
+      await page.getByRole('button', { name: 'Back' }).click();
       await page.getByRole('button', { name: 'Retry' }).click();
     },
   },

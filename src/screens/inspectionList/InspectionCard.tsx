@@ -9,13 +9,14 @@ import { Touchable } from '../../components/Touchable';
 import { VerdictBadge } from '../../components/VerdictBadge';
 import { isOnHold } from '../../domain/checks/checkSummary';
 import type { Inspection } from '../../domain/inspection/inspection';
-import { getVerdict, VERDICT_LABELS, type Verdict } from '../../domain/inspection/verdict';
+import { getVerdict, VERDICT_LABELS } from '../../domain/inspection/verdict';
 import { formatDate } from '../../domain/text/dates';
 import { formatNumber } from '../../domain/text/numbers';
 import { useServices } from '../../providers/ServicesProvider';
-import { spacing, type Tone } from '../../theme';
+import { spacing } from '../../theme';
 import { CountCells } from './CountCells';
 
+const HOLD_LABEL = 'Hold for buyer';
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Delete' }];
 
 interface InspectionCardProps {
@@ -26,17 +27,12 @@ interface InspectionCardProps {
   onDelete: (inspection: Inspection) => Promise<void>;
 }
 
-function getStatusBadges(
-  inspection: Inspection,
-  verdict: Verdict,
-): { label: string; tone?: Tone }[] {
-  const badges: { label: string; tone?: Tone }[] = [];
-  if (isOnHold(verdict.outcome, inspection.checks))
-    badges.push({ label: 'Hold for buyer', tone: 'warning' });
-  badges.push({ label: inspection.status === 'draft' ? 'Draft' : 'Completed' });
-  if (inspection.earlierInspection) badges.push({ label: 'Re-inspection' });
-  if (inspection.restoredFrom) badges.push({ label: 'Restored copy' });
-  return badges;
+function getStatusLabels({ status, earlierInspection, restoredFrom }: Inspection): string[] {
+  return [
+    status === 'draft' ? 'Draft' : 'Completed',
+    ...(earlierInspection ? ['Re-inspection'] : []),
+    ...(restoredFrom ? ['Restored copy'] : []),
+  ];
 }
 
 export const InspectionCard = memo(function InspectionCard({
@@ -48,14 +44,16 @@ export const InspectionCard = memo(function InspectionCard({
   const { haptics } = useServices();
   const { title, supplier, reference, inspectionDate, generalPhotos } = inspection;
   const verdict = getVerdict(inspection);
-  const badges = getStatusBadges(inspection, verdict);
+  const isHeld = isOnHold(verdict.outcome, inspection.checks);
+  const statusLabels = getStatusLabels(inspection);
   const subtitle = [supplier, reference].filter(Boolean).join(' · ');
   const dateText = inspectionDate === today ? 'Today' : formatDate(inspectionDate);
   const nameParts = [
     title,
     subtitle,
     VERDICT_LABELS[verdict.outcome],
-    ...badges.map(({ label }) => label),
+    isHeld && HOLD_LABEL,
+    ...statusLabels,
     dateText,
     ...verdict.classResults.map(({ count, severity }) => `${formatNumber(count)} ${severity}`),
   ];
@@ -90,11 +88,14 @@ export const InspectionCard = memo(function InspectionCard({
             ) : null}
           </View>
         </View>
-        <View style={styles.badges}>
-          <VerdictBadge outcome={verdict.outcome} />
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
+        <View style={styles.statusRow}>
+          <View style={styles.badges}>
+            <VerdictBadge outcome={verdict.outcome} />
+            {isHeld && <Badge label={HOLD_LABEL} tone="warning" icon="hand-left-outline" />}
+            {statusLabels.map((label) => (
+              <Badge key={label} label={label} />
+            ))}
+          </View>
           <AppText variant="caption" tone="secondary" style={styles.date}>
             {dateText}
           </AppText>
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
   card: { padding: 14, gap: 10 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: 2 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  date: { marginLeft: 'auto' },
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 6 },
+  badges: { flexGrow: 1, flexBasis: '65%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  date: { paddingVertical: 3 },
 });

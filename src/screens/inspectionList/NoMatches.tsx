@@ -28,7 +28,7 @@ export function NoMatches({ query, filter, onClear }: NoMatchesProps): ReactElem
     : `There are no ${subject}s on this phone.`;
   return (
     <EmptyState icon="search-outline" title={TITLE} message={message}>
-      <Button label="Show all inspections" variant="tinted" onPress={onClear} />
+      <Button label="Show all inspections" variant="link" onPress={onClear} />
     </EmptyState>
   );
 }

@@ -12,7 +12,7 @@ export function LoadFailedScreen(): ReactElement {
       <EmptyState
         icon="file-tray-full-outline"
         tone="warning"
-        title="Your inspections could not be opened"
+        title="Could not open your inspections"
         message="Lotmark has changed nothing. If Retry does not help, free some space and restart the phone. Do not uninstall the app: that erases your inspections."
       >
         <Button label="Retry" icon="refresh" onPress={() => void launch()} />
