@@ -1,6 +1,6 @@
 import { format } from 'node:util';
 
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 // Rendering the whole app can take seconds on a busy two-core machine.
 configure({ asyncUtilTimeout: 15_000 });
@@ -13,6 +13,8 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  // The library's own hook yields before it unmounts, which lets a timer render outside `act`.
+  cleanup();
   const messages = consoleMessages.splice(0);
   if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n\n')}`);
 });

@@ -17,14 +17,13 @@ const mugs = buildInspection({
     buildDefect({ description: 'Pinholes', severity: 'minor', quantity: 2 }),
   ],
 });
+const trayPhoto = buildPhoto();
 const trays = buildInspection({
   title: 'Trays',
   supplier: 'Đồng Nai Homeware',
   inspectionDate: '2027-01-07',
   status: 'completed',
-  defects: [
-    buildDefect({ severity: 'critical', photos: [buildPhoto({ filePath: 'photos/tray.jpg' })] }),
-  ],
+  defects: [buildDefect({ severity: 'critical', photos: [trayPhoto] })],
 });
 
 function getCardTitles() {
@@ -155,7 +154,7 @@ describe('deleting from the list', () => {
     await flushUpdates();
 
     expect(getCardTitles()).toEqual(['Trays']);
-    expect(device.listFilePaths()).toEqual(['photos/tray.jpg']);
+    expect(device.listFilePaths()).toEqual([trayPhoto.filePath]);
   });
 
   it('keeps the inspection on Cancel', async () => {
