@@ -32,7 +32,8 @@ export function useOpenEditor(): EditorOpeners {
       },
       async openEditorWithCamera(openAction) {
         if (!tryOpen(openAction)) return;
-        if ((await actions.pickEditorPhotos('camera')) === 'cancelled') actions.discardEditor();
+        // `openAction` may have resumed an unfinished form, which a cancel must not discard.
+        if ((await actions.pickEditorPhotos('camera')) === 'cancelled') actions.suspendEditor();
         else showEditor();
       },
     };

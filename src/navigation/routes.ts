@@ -15,10 +15,14 @@ export type RootStackParamList = {
   InspectionEditor: undefined;
   /** With parameters, the read-only view of a completed inspection's defect. */
   DefectEditor: { inspectionId: string; defectId: string } | undefined;
-  CheckEditor: undefined;
+  /** With parameters, the read-only view of a completed inspection's check. */
+  CheckEditor: { inspectionId: string; checkId: string } | undefined;
+  CartonCount: { inspectionId: string };
+  CartonReplacement: { inspectionId: string; cartonNumber?: number };
   PhotosEditor: undefined;
   RemarksEditor: undefined;
-  SignOff: undefined;
+  /** With parameters, the read-only view of a completed inspection's sign-off. */
+  SignOff: { inspectionId: string } | undefined;
   Report: { inspectionId: string };
   SamplingTable: SamplingInputs;
   Settings: undefined;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { MAX_CARTON_COUNT } from '../inspection/limits';
-import { formatCount, formatNumber } from '../text/numbers';
+import { formatCount } from '../text/numbers';
 import { createWholeNumberFieldSchema } from '../text/wholeNumber';
 import { hasCarton } from './cartonEdits';
 import type { CartonSample } from './cartonSample';
@@ -32,14 +32,14 @@ export function createCartonReplacementSchema(
       numberSchema,
       v.check(
         (number) => hasCarton(sample, number),
-        ({ input }) => `Carton ${formatNumber(input)} is not one of the cartons to open`,
+        ({ input }) => `Carton ${input} is not one of the cartons to open`,
       ),
     ),
     newNumber: v.pipe(
       numberSchema,
       v.check(
         (number) => !hasCarton(sample, number),
-        ({ input }) => `Carton ${formatNumber(input)} is already on the list. Choose another`,
+        ({ input }) => `Carton ${input} is already on the list. Choose another`,
       ),
     ),
   });

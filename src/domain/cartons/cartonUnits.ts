@@ -33,3 +33,10 @@ export function formatUnitInstruction(drawnCount: number, lot: LotSample): strin
     ? `Take ${formatCount(minCount, 'unit')} from each`
     : `Take ${formatNumber(minCount)} or ${formatNumber(minCount + 1)} units from each`;
 }
+
+/** Returns "12 of 134 cartons", "all 5 cartons" or "the only carton". */
+export function formatCartonSelection(drawnCount: number, cartonCount: number): string {
+  if (cartonCount === 1) return 'the only carton';
+  const share = drawnCount === cartonCount ? 'all' : `${formatNumber(drawnCount)} of`;
+  return `${share} ${formatCount(cartonCount, 'carton')}`;
+}

@@ -6,7 +6,7 @@ export type ToleranceBand = Pick<Measurement, 'nominal' | 'lowerTolerance' | 'up
 
 export type ReadingState = 'below' | 'within' | 'above';
 
-export function getToleranceLimits(band: ToleranceBand): { min: string; max: string } {
+function getToleranceLimits(band: ToleranceBand): { min: string; max: string } {
   return {
     min: subtractDecimals(band.nominal, band.lowerTolerance),
     max: addDecimals(band.nominal, band.upperTolerance),
@@ -37,4 +37,10 @@ export function formatMeasurementSpecification(measurement: Measurement): string
       ? `± ${upperTolerance}`
       : `+${upperTolerance} / −${lowerTolerance}`;
   return `${nominal} ${tolerance} ${unit}`.trim();
+}
+
+/** Returns "345 to 355 ml". */
+export function formatToleranceRange(measurement: Omit<Measurement, 'readings'>): string {
+  const { min, max } = getToleranceLimits(measurement);
+  return `${min} to ${max} ${measurement.unit}`.trim();
 }

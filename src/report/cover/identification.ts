@@ -1,6 +1,6 @@
+import { formatQuantities } from '../../domain/checks/checkText';
 import type { EarlierInspection } from '../../domain/inspection/inspection';
 import { formatDate } from '../../domain/text/dates';
-import { formatQuantities } from '../evidence/checks';
 import { html, type Html } from '../html/html';
 import { renderPhotoFrame } from '../html/photoFrame';
 import type { ReportContent } from '../reportContent';

@@ -4,11 +4,12 @@ import {
   type CheckResult,
   type Measurement,
 } from '../../domain/checks/check';
+import { formatQuantities } from '../../domain/checks/checkText';
 import {
   formatMeasurementSpecification,
   isReadingWithinTolerance,
 } from '../../domain/checks/measurement';
-import { formatCount, formatNumber } from '../../domain/text/numbers';
+import { formatCount } from '../../domain/text/numbers';
 import { splitIntoChunks } from '../chunks';
 import { attachHeading, renderParagraphs } from '../html/blocks';
 import { html, type Html } from '../html/html';
@@ -18,16 +19,6 @@ import { renderEntries } from './entries';
 const READINGS_PER_ROW = 6;
 
 const RESULT_MARKS: Record<CheckResult, string> = { pass: '✓ ', fail: '✕ ', notApplicable: '' };
-
-/** Returns "3,200 ordered · 3,200 made", or an empty string if `check` has no quantities. */
-export function formatQuantities({ quantities }: Check): string {
-  return (['ordered', 'made', 'packed'] as const)
-    .flatMap((stage) => {
-      const unitCount = quantities?.[stage] ?? null;
-      return unitCount === null ? [] : [`${formatNumber(unitCount)} ${stage}`];
-    })
-    .join(' · ');
-}
 
 function isCheckUsed(check: Check): boolean {
   const { result, note, photos, measurement } = check;

@@ -7,7 +7,9 @@ import { IconButton } from '../../components/IconButton';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useActions } from '../../providers/AppStoreProvider';
+import { AddCheckButton } from './checks/AddCheckButton';
 import type { DetailSection } from './detailSections';
+import { AddPhotosButtons } from './photos/AddPhotosButtons';
 import { useCompletion } from './useCompletion';
 
 function AddDefectButtons({ inspectionId }: { inspectionId: string }): ReactElement {
@@ -58,8 +60,8 @@ function CompletedButtons({ inspection }: { inspection: Inspection }): ReactElem
 
 const ADD_BUTTONS = {
   defects: AddDefectButtons,
-  checks: AddDefectButtons,
-  photos: AddDefectButtons,
+  checks: AddCheckButton,
+  photos: AddPhotosButtons,
 };
 
 interface DetailActionsProps {

@@ -10,10 +10,12 @@ import type { Inspection } from '../../domain/inspection/inspection';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useActions } from '../../providers/AppStoreProvider';
 import { spacing, useTheme } from '../../theme';
+import { ChecksSection } from './checks/ChecksSection';
 import { DefectRow } from './defects/DefectRow';
 import { DefectsFooter } from './defects/DefectsFooter';
 import { useDefectIncrement } from './defects/useDefectIncrement';
 import { getSectionOptions, type DetailSection } from './detailSections';
+import { PhotosSection } from './photos/PhotosSection';
 import { InspectionSummary } from './summary/InspectionSummary';
 
 type DetailItem = 'summary' | 'tabs' | Defect;
@@ -21,7 +23,7 @@ type DetailItem = 'summary' | 'tabs' | Defect;
 const STICKY_INDICES = [1];
 const FIRST_DEFECT_INDEX = 2;
 
-const SECTION_FOOTERS = { defects: DefectsFooter, checks: DefectsFooter, photos: DefectsFooter };
+const SECTION_FOOTERS = { defects: DefectsFooter, checks: ChecksSection, photos: PhotosSection };
 
 interface DetailListProps {
   inspection: Inspection;

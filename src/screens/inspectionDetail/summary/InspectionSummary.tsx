@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { formatFailedChecks, getCheckSummary, isOnHold } from '../../../domain/checks/checkSummary';
+import { VerdictCard } from '../../../components/verdict/VerdictCard';
+import { VerdictNotices } from '../../../components/verdict/VerdictNotices';
 import type { Inspection } from '../../../domain/inspection/inspection';
 import { getVerdict } from '../../../domain/inspection/verdict';
 import { spacing } from '../../../theme';
 import { useCompletion } from '../useCompletion';
-import { VerdictCard } from './VerdictCard';
+import { SignOffRow } from './SignOffRow';
 
 export function InspectionSummary({ inspection }: { inspection: Inspection }): ReactElement {
   const navigation = useNavigation();
@@ -18,16 +18,10 @@ export function InspectionSummary({ inspection }: { inspection: Inspection }): R
   return (
     <View style={styles.summary}>
       <VerdictCard inspection={inspection} verdict={verdict} />
-      {isOnHold(verdict.outcome, inspection.checks) && (
-        <Notice
-          icon="hand-left-outline"
-          title="Hold for buyer"
-          message={formatFailedChecks(getCheckSummary(inspection.checks).failedNames)}
-        />
+      <VerdictNotices verdict={verdict} checks={inspection.checks} />
+      {inspection.signOff && (
+        <SignOffRow inspectionId={inspection.id} signOff={inspection.signOff} />
       )}
-      {verdict.warnings.map((warning) => (
-        <Notice key={warning} message={warning} />
-      ))}
       {inspection.status === 'draft' && (
         <View style={styles.buttons}>
           <Button

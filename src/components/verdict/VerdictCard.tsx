@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
 import {
   getClassPlans,
   getCountingNotes,
   getTotalSampleSize,
-} from '../../../domain/inspection/classPlans';
-import type { Inspection } from '../../../domain/inspection/inspection';
-import type { Verdict } from '../../../domain/inspection/verdict';
-import { formatLevel } from '../../../domain/sampling/parameters';
-import { formatDate, formatTime, getCalendarDate } from '../../../domain/text/dates';
-import { formatNumber } from '../../../domain/text/numbers';
-import { spacing } from '../../../theme';
+} from '../../domain/inspection/classPlans';
+import type { Inspection } from '../../domain/inspection/inspection';
+import type { Verdict } from '../../domain/inspection/verdict';
+import { formatLevel } from '../../domain/sampling/parameters';
+import { formatDate, formatTime, getCalendarDate } from '../../domain/text/dates';
+import { formatNumber } from '../../domain/text/numbers';
+import { spacing } from '../../theme';
 import { ClassCounter } from './ClassCounter';
 import { VerdictBand } from './VerdictBand';
 

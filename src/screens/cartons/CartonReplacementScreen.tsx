@@ -1,0 +1,72 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
+import { FormTextField } from '../../components/FormTextField';
+import { createCartonReplacementSchema } from '../../domain/cartons/cartonForms';
+import type { CartonSample } from '../../domain/cartons/cartonSample';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useActions, useInspection } from '../../providers/AppStoreProvider';
+import { useCartonSave } from './useCartonSave';
+
+interface CartonReplacementFormProps {
+  inspectionId: string;
+  sample: CartonSample;
+  cartonNumber?: number;
+}
+
+function CartonReplacementForm({
+  inspectionId,
+  sample,
+  cartonNumber,
+}: CartonReplacementFormProps): ReactElement {
+  const { replaceCarton } = useActions();
+  const { goBack, finishSave } = useCartonSave();
+  // Fixed at opening: against the changed sample, a second tap on Save would show errors.
+  const [schema] = useState(() => createCartonReplacementSchema(sample));
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues: { oldNumber: String(cartonNumber ?? ''), newNumber: '' },
+    resolver: valibotResolver(schema),
+  });
+
+  return (
+    <FormScreen
+      title="Replace a carton"
+      saveLabel="Replace"
+      onCancel={goBack}
+      onSave={handleSubmit(({ oldNumber, newNumber }) =>
+        finishSave(replaceCarton(inspectionId, oldNumber, newNumber)),
+      )}
+    >
+      <Card>
+        <FormTextField
+          control={control}
+          name="oldNumber"
+          label="Carton you cannot reach"
+          keyboardType="number-pad"
+          autoFocus={cartonNumber === undefined}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('newNumber')}
+        />
+        <FormTextField
+          control={control}
+          name="newNumber"
+          label="Carton to open instead"
+          hint="The report says that you chose this carton by hand."
+          keyboardType="number-pad"
+          autoFocus={cartonNumber !== undefined}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function CartonReplacementScreen({
+  route,
+}: RootScreenProps<'CartonReplacement'>): ReactElement | null {
+  const sample = useInspection(route.params.inspectionId)?.cartonSample;
+  return sample ? <CartonReplacementForm {...route.params} sample={sample} /> : null;
+}
