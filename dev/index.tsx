@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
 import { createBrowserServices } from './browser/browserServices';
-import { emulateDisplay } from './browser/displayEmulation';
+import { emulateDisplay, preventClippedViewScrolling } from './browser/displayEmulation';
 import { parsePreviewOptions } from './browser/previewOptions';
 import { showLaunchError } from './browser/splashScreen';
 import { startScenario } from './scenarios/startScenario';
@@ -11,6 +11,7 @@ import { startScenario } from './scenarios/startScenario';
 async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
   emulateDisplay(options.fontScale);
+  preventClippedViewScrolling();
   const services = await startScenario(options, createBrowserServices(options));
   registerRootComponent(() => <App services={services} />);
 }

@@ -36,3 +36,16 @@ export function emulateDisplay(fontScale: number): void {
     component.render = (props, ref) => render(scaleTextProps(props, fontScale), ref);
   }
 }
+
+/**
+ * A browser scrolls even an `overflow: hidden` view to reveal a focused child, which displaces a
+ * sheet that takes focus while it slides in. A phone never does.
+ */
+export function preventClippedViewScrolling(): void {
+  function resetScrollOffset({ target }: Event): void {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+      target.scrollTo(0, 0);
+    }
+  }
+  document.addEventListener('scroll', resetScrollOffset, { capture: true });
+}

@@ -13,9 +13,8 @@ import { startPreviewServer } from './previewServer';
 const METRO_POLL_INTERVAL_MS = 250;
 
 /** Expo would offer another port if its own were in use, and the proxy would not follow it. */
-async function getAvailablePort(variableName: string, defaultPort: number): Promise<number> {
-  const value = process.env[variableName];
-  const port = value ? Number(value) : defaultPort;
+async function getAvailablePort(variableName: string, value: string): Promise<number> {
+  const port = Number(value);
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
     throw new RangeError(`${variableName} must be an integer from 1 to 65535, received ${value}`);
   }
@@ -44,10 +43,10 @@ function printScenarios(previewUrl: string): void {
 }
 
 async function startDevServers(): Promise<void> {
-  const metroPort = await getAvailablePort('METRO_PORT', 8081);
+  const metroPort = await getAvailablePort('METRO_PORT', process.env.METRO_PORT || '8081');
   const metroUrl = `http://127.0.0.1:${metroPort}`;
   const previewServer = await startPreviewServer({
-    port: await getAvailablePort('PREVIEW_PORT', 8090),
+    port: await getAvailablePort('PREVIEW_PORT', process.env.PREVIEW_PORT || '8090'),
     bundleUrl: '/dev/index.bundle?platform=web&dev=true',
     bundleHandler: express
       .Router()
