@@ -1,4 +1,4 @@
-import { PDFDocument, PDFName, PDFNumber, PDFRawStream } from '@cantoo/pdf-lib';
+import { PDFDict, PDFDocument, PDFName, PDFNumber, PDFRawStream } from '@cantoo/pdf-lib';
 import { extractText } from 'unpdf';
 
 /** Returns the pixel size of each embedded JPEG. Identical images are embedded once. */
@@ -12,6 +12,15 @@ async function readImageSizes(bytes: Uint8Array) {
       width: dictionary.lookup(PDFName.of('Width'), PDFNumber).asNumber(),
       height: dictionary.lookup(PDFName.of('Height'), PDFNumber).asNumber(),
     }));
+}
+
+/** Returns the number of images that each page uses. A split image counts on both its pages. */
+export async function readPageImageCounts(bytes: Uint8Array) {
+  const pdf = await PDFDocument.load(bytes);
+  return pdf.getPages().map((page) => {
+    const images = page.node.Resources()?.lookupMaybe(PDFName.of('XObject'), PDFDict);
+    return images?.keys().length ?? 0;
+  });
 }
 
 /** In `pageTexts` and `text`, each run of whitespace is one space. */
