@@ -88,7 +88,7 @@ module.exports = defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-require-imports': [
         'error',
-        { allow: ['/assemblePdf$', '\\.(jpg|png|ttf)$'] },
+        { allow: ['/assemblePdf$', '/tarStreams$', '\\.(jpg|png|ttf)$'] },
       ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // `async` without `await` is how a synchronous library call rejects instead of throwing.

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { CartonCountScreen } from '../screens/cartons/CartonCountScreen';
 import { CartonReplacementScreen } from '../screens/cartons/CartonReplacementScreen';
 import { CheckEditorScreen } from '../screens/checkEditor/CheckEditorScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DefectEditorScreen } from '../screens/defectEditor/DefectEditorScreen';
 import { InspectionDetailScreen } from '../screens/inspectionDetail/InspectionDetailScreen';
 import { InspectionEditorScreen } from '../screens/inspectionEditor/InspectionEditorScreen';
@@ -14,6 +15,7 @@ import { RecoveredPhotosScreen } from '../screens/recoveredPhotos/RecoveredPhoto
 import { SamplingTableScreen } from '../screens/samplingTable/SamplingTableScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SignOffScreen } from '../screens/signOff/SignOffScreen';
+import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackParamList } from './routes';
 
@@ -32,6 +34,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="RemarksEditor" component={RemarksEditorScreen} />
       <Stack.Screen name="SignOff" component={SignOffScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
       <Stack.Screen name="RecoveredPhotos" component={RecoveredPhotosScreen} />
       <Stack.Screen name="InspectionEditor" component={InspectionEditorScreen} />
       <Stack.Screen name="SamplingTable" component={SamplingTableScreen} />

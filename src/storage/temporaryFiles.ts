@@ -13,3 +13,8 @@ export function createTemporaryDirectoryUri(fileSystem: FileSystem): string {
 export function deleteTemporaryFiles(fileSystem: FileSystem): Promise<void> {
   return fileSystem.deleteDirectory(fileSystem.cacheDirectoryUri + TEMPORARY_DIRECTORY);
 }
+
+/** Deletes a temporary directory early. A failure is ignored: the next launch deletes it. */
+export function discardDirectory(fileSystem: FileSystem, directoryUri: string): Promise<void> {
+  return fileSystem.deleteDirectory(directoryUri).catch(() => undefined);
+}

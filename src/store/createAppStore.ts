@@ -1,7 +1,9 @@
 import type { Services } from '../services/types';
 import type { AppStateStore } from './appState';
+import { createBackupActions, type BackupActions } from './backupActions';
 import { createCartonActions, type CartonActions } from './cartonActions';
 import { createCheckActions, type CheckActions } from './checkActions';
+import { createCsvActions, type CsvActions } from './csvActions';
 import { createDefectActions, type DefectActions } from './defectActions';
 import { createEditorActions, type EditorActions } from './editor/editorActions';
 import { createFileActions, type FileActions } from './fileActions';
@@ -12,12 +14,15 @@ import { createLifecycleActions, type LifecycleActions } from './lifecycleAction
 import { createLogoActions, type LogoActions } from './logoActions';
 import { createReportActions, type ReportActions } from './reportActions';
 import { createRemarksActions, type RemarksActions } from './remarksActions';
+import { createRestoreActions, type RestoreActions } from './restoreActions';
 import { createSettingsActions, type SettingsActions } from './settingsActions';
 import { createSignOffActions, type SignOffActions } from './signOffActions';
 import { createStoreContext } from './storeContext';
 
-export type Actions = CartonActions &
+export type Actions = BackupActions &
+  CartonActions &
   CheckActions &
+  CsvActions &
   DefectActions &
   EditorActions &
   FileActions &
@@ -28,6 +33,7 @@ export type Actions = CartonActions &
   LogoActions &
   ReportActions &
   RemarksActions &
+  RestoreActions &
   SettingsActions &
   SignOffActions;
 
@@ -41,8 +47,10 @@ export function createAppStore(services: Services): AppStore {
   return {
     state: context.state,
     actions: {
+      ...createBackupActions(context),
       ...createCartonActions(context),
       ...createCheckActions(context),
+      ...createCsvActions(context),
       ...createDefectActions(context),
       ...createEditorActions(context),
       ...createFileActions(context),
@@ -53,6 +61,7 @@ export function createAppStore(services: Services): AppStore {
       ...createLogoActions(context),
       ...createReportActions(context),
       ...createRemarksActions(context),
+      ...createRestoreActions(context),
       ...createSettingsActions(context),
       ...createSignOffActions(context),
     },

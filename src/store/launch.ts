@@ -5,16 +5,13 @@ import { sweepOrphanedFiles } from '../storage/orphanSweep';
 import { listRecoveredFileNames } from '../storage/recoveredFiles';
 import type { StoreIndex } from '../storage/repository';
 import type { StoredInspection } from '../storage/storedValues';
+import { yieldToInterface } from '../storage/yieldToInterface';
 import { recoverEditors, rescueAbandonedPhotos } from './editor/editorRecovery';
 import type { StoreContext } from './storeContext';
 
 /** Enough to fill the first screen. */
 const FIRST_BATCH_SIZE = 10;
 const BATCH_SIZE = 25;
-
-function yieldToInterface(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 async function loadInspections(
   { state, repository, records }: StoreContext,

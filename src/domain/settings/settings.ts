@@ -26,7 +26,10 @@ export const settingsSchema = v.object({
     aql: v.picklist(AQLS),
     inspectionType: v.picklist(INSPECTION_TYPES),
   }),
+  /** The last confirmed backup that held every inspection. */
   lastBackupAt: v.nullable(timestampSchema),
+  /** The last confirmed backup of a date range or of one inspection. */
+  lastPartialBackupAt: v.optional(v.nullable(timestampSchema), null),
   backupReminderDismissedAt: v.nullable(timestampSchema),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -47,5 +50,6 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultPlan: { level: 'II', aqlCritical: 'zero', aqlMajor: '2.5', aqlMinor: '4.0' },
   calculatorInputs: { lotSizeText: '', level: 'II', aql: '2.5', inspectionType: 'normal' },
   lastBackupAt: null,
+  lastPartialBackupAt: null,
   backupReminderDismissedAt: null,
 };

@@ -17,6 +17,7 @@ import { useDeleteInspection } from '../../hooks/useDeleteInspection';
 import { useServices } from '../../providers/ServicesProvider';
 import { useToastOffset } from '../../providers/ToastProvider';
 import { radius, shadows, sizes, spacing } from '../../theme';
+import { BackupReminder } from './BackupReminder';
 import { FilterChips } from './FilterChips';
 import { InspectionCard } from './InspectionCard';
 import { LoadingFooter } from './LoadingFooter';
@@ -85,6 +86,7 @@ export function InspectionList({ onCreate }: { onCreate: () => void }): ReactEle
         ListHeaderComponent={
           <View style={styles.header}>
             <RecoveryNotices />
+            <BackupReminder />
             <SearchField
               value={query}
               onChange={setQuery}

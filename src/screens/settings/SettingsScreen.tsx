@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppState } from '../../providers/AppStoreProvider';
 import { AppVersion } from './AppVersion';
+import { DataSection } from './DataSection';
 import { DefaultPlanCard } from './DefaultPlanCard';
 import { PrivacyCard } from './PrivacyCard';
 import { ReportCard } from './ReportCard';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       )}
       <ReportCard />
       <DefaultPlanCard />
+      <DataSection />
       <PrivacyCard />
       <AppVersion />
     </ScrollScreen>

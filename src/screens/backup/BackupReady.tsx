@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { formatByteCount, formatCount } from '../../domain/text/numbers';
+import { useActions } from '../../providers/AppStoreProvider';
+import { useServices } from '../../providers/ServicesProvider';
+import { useToast } from '../../providers/ToastProvider';
+import type { BackupFile } from '../../store/backupActions';
+
+const READY_CONTENT = {
+  icon: 'checkmark',
+  tone: 'accept',
+  title: 'Backup ready',
+  message: 'Save it away from this phone: to a cloud drive, a computer or a chat.',
+} as const;
+
+const SHARED_CONTENT = {
+  icon: 'help',
+  tone: 'primary',
+  title: 'Was the backup saved?',
+  message: 'Lotmark cannot see where the file went. Check that it arrived, then confirm.',
+} as const;
+
+interface BackupReadyProps {
+  header: ReactNode;
+  file: BackupFile;
+  /** True once the share sheet has closed, whether or not the file was saved. */
+  wasShared: boolean;
+  onShare: () => void;
+}
+
+export function BackupReady({ header, file, wasShared, onShare }: BackupReadyProps): ReactElement {
+  const navigation = useNavigation();
+  const actions = useActions();
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  const content = wasShared ? SHARED_CONTENT : READY_CONTENT;
+  useAnnouncement(content.title);
+
+  function confirmSaved(): void {
+    if (!navigation.isFocused()) return;
+    void actions.confirmBackupSaved(file);
+    haptics.playEffect('success');
+    showToast({ message: 'Backup recorded' });
+    navigation.goBack();
+  }
+
+  const buttons = wasShared ? (
+    <>
+      <Button
+        label="Share again"
+        variant="outlined"
+        size="main"
+        onPress={onShare}
+        style={styles.action}
+      />
+      <Button label="Yes, it is saved" onPress={confirmSaved} style={styles.action} />
+    </>
+  ) : (
+    <Button label="Save or share" icon="share-outline" onPress={onShare} style={styles.action} />
+  );
+
+  return (
+    <ScrollScreen header={header} actions={buttons}>
+      {file.unreadableCount > 0 && (
+        <Notice
+          title={`${formatCount(file.unreadableCount, 'inspection is', 'inspections are')} left out`}
+          message="Lotmark cannot back up what it cannot read. Restart or update it, then back up again."
+        />
+      )}
+      {file.missingFileCount > 0 && (
+        <Notice
+          title={`${formatCount(file.missingFileCount, 'photo or report is', 'photos or reports are')} left out`}
+          message="What is no longer on this phone may be in an older backup, so keep those too."
+        />
+      )}
+      <EmptyState {...content} />
+      <Card isFlush>
+        <ListRow
+          icon="archive-outline"
+          title={file.fileName}
+          subtitle={`${formatCount(file.inspectionCount, 'inspection')} · ${formatByteCount(file.byteCount)}`}
+        />
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

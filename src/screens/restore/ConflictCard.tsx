@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { VerdictBadge } from '../../components/VerdictBadge';
+import { getAllPhotos, type Inspection } from '../../domain/inspection/inspection';
+import { getVerdict } from '../../domain/inspection/verdict';
+import { formatDate, formatTime } from '../../domain/text/dates';
+import { formatCount } from '../../domain/text/numbers';
+import type { RestoreConflict } from '../../storage/backup/restorePlanner';
+import { spacing } from '../../theme';
+
+const CHOICES = [
+  { value: 'phone', label: 'Keep the phone’s' },
+  { value: 'both', label: 'Keep both' },
+] as const;
+
+interface ConflictCardProps {
+  conflict: RestoreConflict;
+  keepsBoth: boolean;
+  onChange: (keepsBoth: boolean) => void;
+}
+
+function describeVersion(inspection: Inspection): string {
+  const { defects, exports, updatedAt } = inspection;
+  const counts = [
+    formatCount(defects.length, 'defect'),
+    formatCount(getAllPhotos(inspection).length, 'photo'),
+    formatCount(exports.length, 'report'),
+  ];
+  return `${counts.join(' · ')}\nChanged ${formatDate(updatedAt)}, ${formatTime(updatedAt)}`;
+}
+
+function Version({
+  label,
+  inspection,
+}: {
+  label: string;
+  inspection: Inspection | null;
+}): ReactElement {
+  return (
+    <View style={styles.version}>
+      <View style={styles.versionText}>
+        <AppText variant="label">{label}</AppText>
+        <AppText variant="caption" tone="secondary">
+          {inspection ? describeVersion(inspection) : 'Could not be read'}
+        </AppText>
+      </View>
+      {inspection && <VerdictBadge outcome={getVerdict(inspection).outcome} />}
+    </View>
+  );
+}
+
+export function ConflictCard({ conflict, keepsBoth, onChange }: ConflictCardProps): ReactElement {
+  const { inspection, phoneInspection } = conflict;
+  const { title } = phoneInspection ?? inspection;
+  return (
+    <Card>
+      <AppText variant="heading">{title}</AppText>
+      <Version label="On this phone" inspection={phoneInspection} />
+      <Version label="In the backup" inspection={inspection} />
+      <SegmentedControl
+        label={`Version to keep of ${title}`}
+        options={CHOICES}
+        value={keepsBoth ? 'both' : 'phone'}
+        onChange={(choice) => onChange(choice === 'both')}
+      />
+      {keepsBoth && (
+        <AppText variant="caption" tone="secondary">
+          The backup’s version is added as a restored copy, with its own report number and photos.
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  versionText: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { ListRow } from '../../components/ListRow';
+import type { Settings } from '../../domain/settings/settings';
+import { formatDate } from '../../domain/text/dates';
+import { useAppState } from '../../providers/AppStoreProvider';
+import { spacing } from '../../theme';
+import { CardHeading } from './CardHeading';
+import { CsvRows } from './CsvRows';
+import { StorageCard } from './StorageCard';
+
+function formatLastBackup({ lastBackupAt, lastPartialBackupAt }: Settings): string {
+  const full = lastBackupAt ? `Last backup ${formatDate(lastBackupAt)}` : 'No full backup yet';
+  const hasLaterPartialBackup = lastPartialBackupAt && lastPartialBackupAt > (lastBackupAt ?? '');
+  return hasLaterPartialBackup
+    ? `${full}. Some inspections on ${formatDate(lastPartialBackupAt)}`
+    : full;
+}
+
+export function DataSection(): ReactElement {
+  const navigation = useNavigation();
+  const lastBackupText = useAppState((state) => formatLastBackup(state.settings));
+  return (
+    <>
+      <Card isFlush>
+        <View style={styles.heading}>
+          <CardHeading title="Your data" caption="Without a backup, a lost phone takes it all." />
+        </View>
+        <ListRow
+          icon="archive-outline"
+          title="Back up"
+          subtitle={lastBackupText}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <Divider />
+        <ListRow
+          icon="download-outline"
+          title="Restore from a backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <CsvRows />
+      </Card>
+      <StorageCard />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { padding: spacing.lg, paddingBottom: spacing.xs },
+});

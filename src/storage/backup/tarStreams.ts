@@ -1,0 +1,142 @@
+import { createTarDecoder, createTarPacker, type TarHeader } from 'modern-tar';
+
+import type { FileReader, FileSystem } from '../../services/types';
+import { InvalidArchiveError } from './backupErrors';
+import type { ProgressTracker } from './progressTracker';
+
+// Every abort and cancel here passes a reason. Without one, modern-tar calls AbortSignal.abort,
+// which React Native lacks.
+
+const CHUNK_BYTE_COUNT = 256 * 1024;
+
+export interface TarSource {
+  name: string;
+  byteCount: number;
+  uri: string;
+}
+
+export interface TarEntry {
+  header: TarHeader;
+  /** Call it once, before reading the next entry. */
+  extract(targetUri: string): Promise<void>;
+}
+
+/** A fault in the tar format rejects with an `InvalidArchiveError`. */
+export interface TarReader {
+  /** Returns null after the end-of-archive blocks. */
+  readEntry(): Promise<TarEntry | null>;
+  close(): Promise<void>;
+}
+
+/** Tells a failed or cancelled read from the errors that modern-tar raises itself. */
+class InputError extends Error {}
+
+/** Never rejects: a failure aborts `stream`, and so reaches whoever reads from it. */
+async function copyFileToStream(
+  fileSystem: FileSystem,
+  uri: string,
+  stream: WritableStream<Uint8Array>,
+  afterChunk: (byteCount: number) => Promise<void>,
+): Promise<void> {
+  const writer = stream.getWriter();
+  let reader: FileReader | undefined;
+  try {
+    reader = await fileSystem.openReader(uri);
+    let chunk = await reader.read(CHUNK_BYTE_COUNT);
+    while (chunk.length > 0) {
+      await writer.write(chunk);
+      await afterChunk(chunk.length);
+      chunk = await reader.read(CHUNK_BYTE_COUNT);
+    }
+    await writer.close();
+  } catch (cause) {
+    await writer.abort(new InputError(`Stopped reading uri=${uri}`, { cause }));
+  } finally {
+    reader?.close();
+  }
+}
+
+export async function writeTarFile(
+  fileSystem: FileSystem,
+  archiveUri: string,
+  { sources, modifiedAt }: { sources: readonly TarSource[]; modifiedAt: Date },
+  progress: ProgressTracker,
+): Promise<void> {
+  const file = await fileSystem.openWriter(archiveUri);
+  const { readable, controller } = createTarPacker();
+
+  async function packSources(): Promise<void> {
+    for (const { name, byteCount, uri } of sources) {
+      const body = controller.add({ name, size: byteCount, type: 'file', mtime: modifiedAt });
+      await copyFileToStream(fileSystem, uri, body, (count) => progress.advance(count));
+    }
+    controller.finalize();
+  }
+
+  // A failure on either side errors `readable`, which stops the other side.
+  const packing = packSources().catch((error: unknown) => controller.error(error));
+  try {
+    await readable.pipeTo(new WritableStream({ write: (chunk: Uint8Array) => file.write(chunk) }));
+  } finally {
+    await packing;
+    await file.close();
+  }
+}
+
+async function readDecoded<Value>(
+  reader: ReadableStreamDefaultReader<Value>,
+): Promise<Value | undefined> {
+  try {
+    return (await reader.read()).value;
+  } catch (error) {
+    if (error instanceof InputError) throw error;
+    // modern-tar's errors have no code.
+    const message = String(error);
+    throw new InvalidArchiveError(message.includes('truncated') ? 'truncated' : 'damaged', message);
+  }
+}
+
+async function extractBody(
+  fileSystem: FileSystem,
+  body: ReadableStream<Uint8Array>,
+  targetUri: string,
+): Promise<void> {
+  const reader = body.getReader();
+  const file = await fileSystem.openWriter(targetUri);
+  try {
+    for (let chunk = await readDecoded(reader); chunk; chunk = await readDecoded(reader)) {
+      await file.write(chunk);
+    }
+  } finally {
+    await file.close();
+  }
+}
+
+export function openTarFile(
+  fileSystem: FileSystem,
+  archiveUri: string,
+  progress: ProgressTracker,
+): TarReader {
+  const decoder = createTarDecoder({ strict: true });
+  const entries = decoder.readable.getReader();
+  const closedError = new Error(`The tar reader is closed: archiveUri=${archiveUri}`);
+  let isClosed = false;
+
+  // After an error the decoder buffers all that it is given, so the input has to stop by itself.
+  const feeding = copyFileToStream(fileSystem, archiveUri, decoder.writable, async (byteCount) => {
+    if (isClosed) throw closedError;
+    await progress.advance(byteCount);
+  });
+
+  return {
+    async readEntry() {
+      const entry = await readDecoded(entries);
+      if (!entry) return null;
+      return { header: entry.header, extract: (uri) => extractBody(fileSystem, entry.body, uri) };
+    },
+    async close() {
+      isClosed = true;
+      await Promise.allSettled([entries.cancel(closedError), feeding]);
+    },
+  };
+}
