@@ -1,21 +1,21 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CartonCountScreen } from '../screens/cartons/CartonCountScreen';
 import { CartonReplacementScreen } from '../screens/cartons/CartonReplacementScreen';
 import { CheckEditorScreen } from '../screens/checkEditor/CheckEditorScreen';
-import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DefectEditorScreen } from '../screens/defectEditor/DefectEditorScreen';
 import { InspectionDetailScreen } from '../screens/inspectionDetail/InspectionDetailScreen';
 import { InspectionEditorScreen } from '../screens/inspectionEditor/InspectionEditorScreen';
 import { PhotosEditorScreen } from '../screens/photosEditor/PhotosEditorScreen';
+import { RecoveredPhotosScreen } from '../screens/recoveredPhotos/RecoveredPhotosScreen';
 import { RemarksEditorScreen } from '../screens/remarksEditor/RemarksEditorScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
-import { RecoveredPhotosScreen } from '../screens/recoveredPhotos/RecoveredPhotosScreen';
+import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SamplingTableScreen } from '../screens/samplingTable/SamplingTableScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SignOffScreen } from '../screens/signOff/SignOffScreen';
-import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackParamList } from './routes';
 
