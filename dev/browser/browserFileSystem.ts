@@ -2,6 +2,7 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import type { FileSystem } from '../../src/services/types';
+import { getEntryNames } from '../fakes/directoryEntries';
 import { CACHE_DIRECTORY_URI, DOCUMENT_DIRECTORY_URI, type BlobStore } from './blobStore';
 
 /** A browser reports only its own quota, which says nothing about a phone. */
@@ -41,8 +42,7 @@ export function createBrowserFileSystem(blobStore: BlobStore): FileSystem {
     hasFile: async (uri) => (await blobStore.findFile(uri)) !== undefined,
     async listFileNames(directoryUri) {
       const uris = await blobStore.listUris(directoryUri);
-      const paths = uris.map((uri) => uri.slice(directoryUri.length));
-      return paths.filter((path) => !path.includes('/')).map(decodeURIComponent);
+      return getEntryNames(uris.map((uri) => uri.slice(directoryUri.length)));
     },
     getFileSize: async (uri) => (await blobStore.getFile(uri)).size,
     async getDirectorySize(directoryUri) {

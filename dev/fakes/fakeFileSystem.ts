@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import type { FileReader, FileSystem, FileWriter } from '../../src/services/types';
+import { getEntryNames } from './directoryEntries';
 import type { FakeProcess } from './fakeProcess';
 
 export function createFakeFileSystem(appProcess: FakeProcess): FileSystem {
