@@ -43,3 +43,13 @@ export const rejectRecordReads: Fault = ({ keyValueStorage }) => ({
 export const disableSharing: Fault = () => ({
   sharing: { isAvailable: async () => false, shareFile: rejectCall },
 });
+
+export const suspendRecordReads: Fault = ({ keyValueStorage }) => ({
+  keyValueStorage: { ...keyValueStorage, getAllKeys: () => new Promise(() => undefined) },
+});
+
+export const crashDatePicker: Fault = () => ({
+  DatePicker: () => {
+    throw new Error('The scenario makes the date picker throw while rendering');
+  },
+});

@@ -14,6 +14,8 @@ export const SCENARIO_DESCRIPTIONS = {
   'storage-full': 'The demo on a full disk: every write fails',
   'corrupt-record': 'The demo with one unreadable record',
   'store-unreadable': 'Every read of the records fails',
+  'store-pending': 'Reading the records never finishes',
+  'screen-crash': 'The demo, in which opening the date picker crashes the screen',
   'recovered-photos': 'Photos found beside an empty store',
   'sharing-unavailable': 'The demo on a device that cannot share',
   'print-failure': 'The demo with a printer that fails',

@@ -10,6 +10,7 @@ import {
   LONG_TEXT_SETTINGS,
 } from './extremeInspections';
 import {
+  crashDatePicker,
   denyPermission,
   disableSharing,
   rejectCall,
@@ -17,6 +18,7 @@ import {
   rejectWrites,
   replacePrinter,
   reportLowSpace,
+  suspendRecordReads,
   type Fault,
 } from './faults';
 import {
@@ -105,6 +107,8 @@ export const SCENARIOS: Record<ScenarioName, Scenario> = {
     },
   },
   'store-unreadable': { seed: seedDraftDemo, fault: rejectRecordReads },
+  'store-pending': { seed: seedDraftDemo, fault: suspendRecordReads },
+  'screen-crash': { seed: seedDraftDemo, fault: crashDatePicker },
   'recovered-photos': {
     seed: (services) =>
       seedSampleFiles(

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.full,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontSize: 14 },
 });

@@ -45,7 +45,7 @@ export function Dialog({ title, message, buttons, onCancel }: DialogProps): Reac
           testID="dialog"
           role="alertdialog"
           aria-label={title}
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
+          style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.divider }]}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading" style={styles.title}>
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 380,
     maxHeight: '100%',
+    borderWidth: 1,
     borderRadius: radius.sheet,
     boxShadow: shadows.floating,
   },

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenshotEntry } from '../screenshotEntry';
+import { getButton, getField, openInspection, pressButton } from '../steps';
 
 async function openRecoveredPhotos(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'View' }).click();
-  await page.getByRole('button', { name: 'Delete all' }).waitFor();
+  await pressButton(page, 'View');
+  await getButton(page, 'Delete all').waitFor();
 }
 
 export const entries: ScreenshotEntry[] = [
@@ -19,13 +20,13 @@ export const entries: ScreenshotEntry[] = [
   {
     name: 'list-no-matches',
     scenario: 'demo',
-    steps: (page) => page.getByRole('textbox', { name: 'Search title or supplier' }).fill('teapot'),
+    steps: (page) => getField(page, 'Search title or supplier').fill('teapot'),
   },
   {
     name: 'list-delete',
     scenario: 'demo',
     async steps(page) {
-      await page.getByRole('button', { name: /^Stoneware mugs/ }).click({ delay: 900 });
+      await getButton(page, /^Stoneware mugs/).click({ delay: 900 });
       await page.getByRole('alertdialog').waitFor();
     },
   },
@@ -33,10 +34,10 @@ export const entries: ScreenshotEntry[] = [
     name: 'list-storage-full',
     scenario: 'storage-full',
     async steps(page) {
-      await page.getByRole('button', { name: /^Stoneware mugs/ }).click();
-      await page.getByRole('button', { name: 'Add one to Chip on rim' }).click();
-      await page.getByRole('button', { name: 'Back' }).click();
-      await page.getByRole('button', { name: 'Retry' }).click();
+      await openInspection(page);
+      await pressButton(page, 'Add one to Chip on rim');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Retry');
     },
   },
   { name: 'recovered-photos', scenario: 'recovered-photos', steps: openRecoveredPhotos },
@@ -45,8 +46,8 @@ export const entries: ScreenshotEntry[] = [
     scenario: 'recovered-photos',
     async steps(page) {
       await openRecoveredPhotos(page);
-      await page.getByRole('button', { name: 'Photo 1', exact: true }).click();
-      await page.getByRole('button', { name: 'Share' }).waitFor();
+      await pressButton(page, 'Photo 1');
+      await getButton(page, 'Share').waitFor();
     },
   },
   {
@@ -54,8 +55,8 @@ export const entries: ScreenshotEntry[] = [
     scenario: 'recovered-photos',
     async steps(page) {
       await openRecoveredPhotos(page);
-      await page.getByRole('button', { name: 'Delete all' }).click();
-      await page.getByRole('button', { name: 'Delete', exact: true }).click();
+      await pressButton(page, 'Delete all');
+      await pressButton(page, 'Delete');
       await page.getByText('No recovered photos').waitFor();
     },
   },

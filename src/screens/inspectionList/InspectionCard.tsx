@@ -76,13 +76,13 @@ export const InspectionCard = memo(function InspectionCard({
     >
       <Card style={styles.card}>
         <View style={styles.heading}>
-          <PhotoThumbnail photo={generalPhotos[0]} size={56} emptyIcon="cube-outline" />
+          <PhotoThumbnail photo={generalPhotos[0]} size={54} emptyIcon="cube-outline" />
           <View style={styles.titles}>
-            <AppText variant="heading" numberOfLines={2}>
+            <AppText variant="input" weight="semibold" numberOfLines={2}>
               {title}
             </AppText>
             {subtitle ? (
-              <AppText tone="secondary" numberOfLines={2}>
+              <AppText tone="secondary" numberOfLines={2} style={styles.subtitle}>
                 {subtitle}
               </AppText>
             ) : null}
@@ -109,7 +109,8 @@ export const InspectionCard = memo(function InspectionCard({
 const styles = StyleSheet.create({
   target: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   card: { padding: 14, gap: 10 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  subtitle: { fontSize: 14 },
   titles: { flex: 1, gap: 2 },
   statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 6 },
   badges: { flexGrow: 1, flexBasis: '65%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

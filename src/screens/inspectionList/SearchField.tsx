@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -15,12 +15,13 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ value, onChange, onFocus }: SearchFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <TextField
         label={LABEL}
         isLabelHidden
-        placeholder={LABEL}
+        placeholder={fontScale > 1.3 ? 'Search' : LABEL}
         value={value}
         onChangeText={onChange}
         onFocus={onFocus}
