@@ -86,6 +86,7 @@ module.exports = defineConfig(
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Assets, and the PDF library, which is evaluated on first use to keep launch fast.
       '@typescript-eslint/no-require-imports': [
         'error',
         { allow: ['/assemblePdf$', '/tarStreams$', '\\.(jpg|png|ttf)$'] },
@@ -140,8 +141,11 @@ module.exports = defineConfig(
           (property) => ({ object: 'Intl', property, message: 'Hermes does not implement it.' }),
         ),
       ],
+      // Actions and services are closures, so destructuring them is safe while `this` is unused.
+      '@typescript-eslint/unbound-method': 'off',
       'no-restricted-syntax': [
         'error',
+        { selector: 'ThisExpression', message: 'Use a closure: callers destructure methods.' },
         {
           selector: 'BinaryExpression[left.object.name="Platform"][right.value="web"]',
           message: 'src/ targets phones. The preview passes its own Services.',
