@@ -12,6 +12,11 @@ export function formatDate(date: string): string {
   return dayjs(date).format('D MMM YYYY');
 }
 
+/** Leaves out the year if it is the year of `now`. */
+export function formatShortDate(date: string, now: Date): string {
+  return dayjs(date).isSame(now, 'year') ? dayjs(date).format('D MMM') : formatDate(date);
+}
+
 /** Formats a timestamp as "16:24" in the phone's time zone. */
 export function formatTime(timestamp: string): string {
   return dayjs(timestamp).format('HH:mm');

@@ -6,10 +6,11 @@ import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { getReinspectionOutcome } from '../../domain/inspection/inspectionCopies';
-import { formatDate } from '../../domain/text/dates';
+import { formatDate, formatShortDate } from '../../domain/text/dates';
 import { useDeleteInspection } from '../../hooks/useDeleteInspection';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useActions } from '../../providers/AppStoreProvider';
+import { useServices } from '../../providers/ServicesProvider';
 
 function useMenuActions(inspection: Inspection): MenuAction[] {
   const navigation = useNavigation();
@@ -20,7 +21,7 @@ function useMenuActions(inspection: Inspection): MenuAction[] {
 
   const reinspect: MenuAction = {
     label: 'Re-inspect',
-    description: 'A new inspection linked to this one, which stays as it is',
+    description: 'Start a linked inspection; this one is kept',
     icon: 'repeat-outline',
     onPress: () => openEditor(() => actions.openReinspectionEditor(inspectionId)),
   };
@@ -51,13 +52,14 @@ export function DetailHeader({ inspection }: { inspection: Inspection }): ReactE
   const { id, title, supplier, reference, inspectionDate, reportNumber, status } = inspection;
   const { openHeaderEditor } = useActions();
   const { openEditor } = useOpenEditor();
+  const shortDate = formatShortDate(inspectionDate, useServices().clock.getNow());
   const menuActions = useMenuActions(inspection);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <>
       <ScreenHeader
         title={title}
-        subtitle={[supplier, reference, formatDate(inspectionDate)].filter(Boolean).join(' · ')}
+        subtitle={[supplier, reference, shortDate].filter(Boolean).join(' · ')}
         actions={
           <>
             {status === 'draft' && (

@@ -1,52 +1,38 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import {
-  buildDefect,
-  buildInspection,
-  buildPhoto,
-} from '../../../tests/builders/inspectionBuilders';
-import { findDialog, flushUpdates, renderApp } from '../../../tests/support/renderApp';
+import { openMugs, pressInDialog } from '../../../tests/support/inspectorSteps';
+import { buildDefect, buildPhoto } from '../../../tests/builders/inspectionBuilders';
+import { findDialog, flushUpdates } from '../../../tests/support/renderApp';
 import { createCheck } from '../../domain/checks/check';
 
 const INCREMENT_LABEL = 'Add one to Chip on rim';
-
-async function openDetail(overrides = {}) {
-  const app = await renderApp({ inspections: [buildInspection(overrides)] });
-  await app.press(/^Stoneware mugs/);
-  return app;
-}
-
-async function pressInDialog({ user }, name) {
-  await user.press((await findDialog()).getByRole('button', { name }));
-  await flushUpdates();
-}
 
 const getVerdictBand = () => within(screen.getByTestId('verdict'));
 
 describe('summary', () => {
   it('shows each count against its Re', async () => {
-    await openDetail({ defects: [buildDefect({ quantity: 3 })] });
+    await openMugs({ defects: [buildDefect({ quantity: 3 })] });
 
     expect(screen.getByLabelText('Major: 3 found. Reject at 6')).toBeOnTheScreen();
   });
 
   it('says how many to pull and where a smaller sample ends', async () => {
-    await openDetail({ lotSize: 60 });
+    await openMugs({ lotSize: 60 });
 
     expect(screen.getByText('Pull 20 of 60')).toBeOnTheScreen();
     expect(screen.getByText('Count minor defects on the first 13')).toBeOnTheScreen();
   });
 
   it('marks a critical defect as not counted when critical is not inspected', async () => {
-    await openDetail({ aqlCritical: 'none', defects: [buildDefect({ severity: 'critical' })] });
+    await openMugs({ aqlCritical: 'none', defects: [buildDefect({ severity: 'critical' })] });
 
     expect(screen.getByText('Not counted')).toBeOnTheScreen();
     expect(screen.getByText(/1 critical defect was found but not counted/)).toBeOnTheScreen();
   });
 
   it('warns when more units are counted than the sample has', async () => {
-    await openDetail({ defects: [buildDefect({ quantity: 81 })] });
+    await openMugs({ defects: [buildDefect({ quantity: 81 })] });
 
     expect(screen.getByText(/81 units are counted as major.*only 80/)).toBeOnTheScreen();
   });
@@ -54,7 +40,7 @@ describe('summary', () => {
   it('shows Hold for buyer beside Accept when a check failed', async () => {
     const checks = [{ ...createCheck('packing', 'Packing'), result: 'fail' }];
 
-    await openDetail({ status: 'completed', checks });
+    await openMugs({ status: 'completed', checks });
 
     expect(getVerdictBand().getByText('Accept')).toBeOnTheScreen();
     expect(screen.getByText('Hold for buyer')).toBeOnTheScreen();
@@ -64,7 +50,7 @@ describe('summary', () => {
 
 describe('+1', () => {
   it('counts each of five taps in one frame and stores them', async () => {
-    const app = await openDetail({ defects: [buildDefect({ severity: 'minor' })] });
+    const app = await openMugs({ defects: [buildDefect({ severity: 'minor' })] });
     const button = screen.getByRole('button', { name: INCREMENT_LABEL });
 
     for (let tapIndex = 0; tapIndex < 5; tapIndex += 1) fireEvent.press(button);
@@ -76,7 +62,7 @@ describe('+1', () => {
   });
 
   it('restores the quantity on Undo', async () => {
-    const { press } = await openDetail({ defects: [buildDefect({ quantity: 2 })] });
+    const { press } = await openMugs({ defects: [buildDefect({ quantity: 2 })] });
 
     await press(INCREMENT_LABEL);
     await press('Undo');
@@ -85,7 +71,7 @@ describe('+1', () => {
   });
 
   it('stops at 999', async () => {
-    const { press } = await openDetail({ defects: [buildDefect({ quantity: 999 })] });
+    const { press } = await openMugs({ defects: [buildDefect({ quantity: 999 })] });
 
     await press(INCREMENT_LABEL);
 
@@ -95,7 +81,7 @@ describe('+1', () => {
 
   it('keeps the order of the rows', async () => {
     const defects = [buildDefect({ description: 'Scratch' }), buildDefect()];
-    const { press } = await openDetail({ defects });
+    const { press } = await openMugs({ defects });
 
     await press(INCREMENT_LABEL);
 
@@ -106,7 +92,7 @@ describe('+1', () => {
 
   it('repeats the counting note of a smaller sample', async () => {
     const defects = [buildDefect({ severity: 'minor' })];
-    const { press } = await openDetail({ lotSize: 60, aqlMinor: '6.5', defects });
+    const { press } = await openMugs({ lotSize: 60, aqlMinor: '6.5', defects });
 
     await press(INCREMENT_LABEL);
 
@@ -116,7 +102,7 @@ describe('+1', () => {
   });
 
   it('speaks the verdict and plays a warning when the lot becomes rejected', async () => {
-    const { press, device } = await openDetail({ defects: [buildDefect({ quantity: 5 })] });
+    const { press, device } = await openMugs({ defects: [buildDefect({ quantity: 5 })] });
 
     await press(INCREMENT_LABEL);
 
@@ -129,7 +115,7 @@ describe('+1', () => {
 
 describe('completing', () => {
   it('asks whether the whole sample was inspected before Accept', async () => {
-    const { press } = await openDetail();
+    const { press } = await openMugs();
 
     await press('Mark complete');
 
@@ -139,7 +125,7 @@ describe('completing', () => {
   });
 
   it('stays pending when the confirmation is cancelled', async () => {
-    const app = await openDetail();
+    const app = await openMugs();
 
     await app.press('Mark complete');
     await pressInDialog(app, 'Cancel');
@@ -148,7 +134,7 @@ describe('completing', () => {
   });
 
   it('removes every editing control once completed', async () => {
-    const app = await openDetail({ defects: [buildDefect()] });
+    const app = await openMugs({ defects: [buildDefect()] });
 
     await app.press('Mark complete');
     await pressInDialog(app, 'Yes, complete');
@@ -158,7 +144,7 @@ describe('completing', () => {
   });
 
   it('returns to a draft on Reopen', async () => {
-    const { press } = await openDetail({ status: 'completed' });
+    const { press } = await openMugs({ status: 'completed' });
 
     await press('Reopen');
 
@@ -169,7 +155,7 @@ describe('completing', () => {
     const signer = { name: 'Factory manager', signature: [[{ x: 0.5, y: 0.5 }]] };
     const signedAt = '2027-01-11T02:00:00.000Z';
     const signOff = { inspector: signer, factory: signer, factoryComment: '', signedAt };
-    const { press } = await openDetail({ status: 'completed', signOff });
+    const { press } = await openMugs({ status: 'completed', signOff });
 
     await press('Reopen');
 
@@ -180,7 +166,7 @@ describe('completing', () => {
 
 describe('camera first', () => {
   it('opens the editor with the photo', async () => {
-    const { press } = await openDetail();
+    const { press } = await openMugs();
 
     await press('Add defect with photo');
 
@@ -188,7 +174,7 @@ describe('camera first', () => {
   });
 
   it('stays on the detail screen and leaves no snapshot when the camera is cancelled', async () => {
-    const { press, device, relaunch } = await openDetail();
+    const { press, device, relaunch } = await openMugs();
     device.pickerResults.push('cancel');
 
     await press('Add defect with photo');
@@ -200,7 +186,7 @@ describe('camera first', () => {
   });
 
   it('opens the editor with the permission message when the camera is denied', async () => {
-    const { press, device } = await openDetail();
+    const { press, device } = await openMugs();
     device.permissions.camera = false;
 
     await press('Add defect with photo');
@@ -211,7 +197,7 @@ describe('camera first', () => {
 
 describe('menu', () => {
   it('deletes the inspection with its photos and returns to the list', async () => {
-    const app = await openDetail({ defects: [buildDefect({ photos: [buildPhoto()] })] });
+    const app = await openMugs({ defects: [buildDefect({ photos: [buildPhoto()] })] });
 
     await app.press('More actions');
     await app.press('Delete');
@@ -222,7 +208,7 @@ describe('menu', () => {
   });
 
   it('does not offer Re-inspect for an accepted lot', async () => {
-    const { press } = await openDetail({ status: 'completed' });
+    const { press } = await openMugs({ status: 'completed' });
 
     await press('More actions');
 
@@ -230,7 +216,7 @@ describe('menu', () => {
   });
 
   it('lists the earlier defects on a re-inspection and links back', async () => {
-    const { press } = await openDetail({
+    const { press } = await openMugs({
       status: 'completed',
       defects: [buildDefect({ quantity: 6 })],
     });
