@@ -12,9 +12,8 @@ export function formatArrowNote({ codeLetter, planLetter }: SamplingPlan, aql: A
   return `Letter ${codeLetter} has no plan at AQL ${aql}. The table’s arrow leads to letter ${planLetter}.`;
 }
 
-/** Returns null unless a count can fall between Ac and Re, as on most reduced plans. */
-export function getGapNote({ ac, re }: SamplingPlan): string | null {
-  if (re === ac + 1) return null;
+/** For a plan with a gap, which holds one or two counts. */
+export function formatGapNote({ ac, re }: SamplingPlan): string {
   const counts = re === ac + 2 ? `${ac + 1}` : `${ac + 1} or ${re - 1}`;
   return `A count of ${counts} also accepts the lot, but the next lot returns to normal inspection.`;
 }

@@ -81,3 +81,8 @@ export function getSamplingPlan(inputs: SamplingInputs): SamplingPlan {
   }
   throw new RangeError(`The ${inspectionType} table has no plan for ${codeLetter} at aql ${aql}`);
 }
+
+/** True if a count can fall between Ac and Re, as on most reduced plans. */
+export function hasGap({ ac, re }: SamplingPlan): boolean {
+  return re > ac + 1;
+}

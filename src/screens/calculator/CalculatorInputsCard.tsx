@@ -28,10 +28,10 @@ export function CalculatorInputsCard({
 }: CalculatorInputsCardProps): ReactElement {
   const values = useAppState(({ settings }) => settings.calculatorInputs);
   const inputs = useSamplingInputs();
-  const { updateSettings } = useActions();
+  const actions = useActions();
 
   function setValues(changes: Partial<Settings['calculatorInputs']>): void {
-    void updateSettings({ calculatorInputs: { ...values, ...changes } });
+    void actions.updateSettings({ calculatorInputs: { ...values, ...changes } });
   }
 
   return (

@@ -40,7 +40,7 @@ function PlanResults({ inputs }: { inputs: SamplingInputs }): ReactElement {
 
 export function CalculatorScreen(): ReactElement {
   const inputs = useSamplingInputs();
-  const { openCalculatorPlanEditor } = useActions();
+  const actions = useActions();
   const { openEditor } = useOpenEditor();
   const lotSizeRef = useRef<TextInput>(null);
   const [isLotSizeRequired, setIsLotSizeRequired] = useState(false);
@@ -49,7 +49,7 @@ export function CalculatorScreen(): ReactElement {
     setIsLotSizeRequired(!inputs);
     if (inputs) {
       Keyboard.dismiss();
-      openEditor(openCalculatorPlanEditor);
+      openEditor(() => actions.openCalculatorPlanEditor());
     } else {
       lotSizeRef.current?.focus();
     }

@@ -6,9 +6,10 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { isDefectsPerHundredUnits } from '../../domain/sampling/parameters';
-import { formatArrowNote, getGapNote } from '../../domain/sampling/planText';
+import { formatArrowNote, formatGapNote } from '../../domain/sampling/planText';
 import {
   getLetterSampleSize,
+  hasGap,
   type SamplingInputs,
   type SamplingPlan,
 } from '../../domain/sampling/samplingPlan';
@@ -64,7 +65,6 @@ export function PlanCard({
 }): ReactElement {
   const sampleSize = formatNumber(plan.sampleSize);
   const lotText = `of ${formatNumber(inputs.lotSize)} units`;
-  const gapNote = getGapNote(plan);
   return (
     <Card>
       <View>
@@ -109,7 +109,7 @@ export function PlanCard({
           message={formatArrowNote(plan, inputs.aql)}
         />
       )}
-      {gapNote ? <Notice tone="neutral" message={gapNote} /> : null}
+      {hasGap(plan) && <Notice tone="neutral" message={formatGapNote(plan)} />}
       {isDefectsPerHundredUnits(inputs.aql) && (
         <Notice
           tone="neutral"

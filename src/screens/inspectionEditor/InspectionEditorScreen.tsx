@@ -37,7 +37,7 @@ export function InspectionEditorScreen({
   const { origin, earlierInspection } = session.form;
   const form = useEditorForm(session, validInspectionFormSchema);
   const { cancel, finishSave } = useEditorExit(session);
-  const { saveInspectionEditor } = useActions();
+  const actions = useActions();
   const inspection = useInspection(inspectionId);
   const dialog = useDialog();
   const isReinspection = Boolean(earlierInspection ?? inspection?.earlierInspection);
@@ -66,7 +66,7 @@ export function InspectionEditorScreen({
   async function saveHeader(header: InspectionHeader): Promise<void> {
     if (!(await confirmVerdictChange(header))) return;
     await finishSave(
-      saveInspectionEditor(header),
+      actions.saveInspectionEditor(header),
       origin === 'existing' ? undefined : showNewInspection,
     );
   }

@@ -20,7 +20,7 @@ import {
 } from '../../domain/inspection/classPlans';
 import type { PlanParameters } from '../../domain/inspection/inspection';
 import { parseLotSize } from '../../domain/sampling/lotSize';
-import { getCodeLetter } from '../../domain/sampling/samplingPlan';
+import { getCodeLetter, hasGap } from '../../domain/sampling/samplingPlan';
 import { formatNumber } from '../../domain/text/numbers';
 import { spacing } from '../../theme';
 import type { InspectionFormApi } from './formTypes';
@@ -33,9 +33,10 @@ function PullBadge({ parameters }: { parameters: PlanParameters }): ReactElement
 
 function PlanNotes({ parameters }: { parameters: PlanParameters }): ReactElement {
   const { lotSize } = parameters;
+  const plans = getClassPlans(parameters);
   return (
     <>
-      {getTotalSampleSize(getClassPlans(parameters)) === lotSize && (
+      {getTotalSampleSize(plans) === lotSize && (
         <Notice
           icon="layers-outline"
           title="Inspect 100%"
@@ -45,6 +46,12 @@ function PlanNotes({ parameters }: { parameters: PlanParameters }): ReactElement
       {getCountingNotes(parameters).map((note) => (
         <Notice key={note} tone="primary" message={note} />
       ))}
+      {Object.values(plans).some((plan) => plan && hasGap(plan)) && (
+        <Notice
+          tone="neutral"
+          message="A count between Ac and Re also accepts the lot, but the next lot returns to normal inspection."
+        />
+      )}
     </>
   );
 }
