@@ -21,3 +21,13 @@ export function getField(page: Page, name: string): Locator {
 export function openInspection(page: Page, title = /^Stoneware mugs/): Promise<void> {
   return pressButton(page, title);
 }
+
+/** Opens the Calculator tab with its default inputs, and enters the lot size and AQL. */
+export async function calculatePlan(page: Page, lotSize: string, aql?: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Calculator' }).click();
+  await getField(page, 'Lot size').fill(lotSize);
+  await getField(page, 'Lot size').blur();
+  if (!aql) return;
+  await pressButton(page, 'AQL, 2.5');
+  await selectRadio(page, aql);
+}

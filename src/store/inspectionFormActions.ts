@@ -10,6 +10,7 @@ import {
   type InspectionForm,
 } from '../domain/inspection/inspectionForm';
 import { getCalendarDate } from '../domain/text/dates';
+import { openDraftEditor } from './editor/openDraftEditor';
 import type { StoreContext } from './storeContext';
 
 /** Each opens the inspection editor prefilled, and returns false if it did not open. */
@@ -33,11 +34,12 @@ export function createInspectionFormActions(context: StoreContext): InspectionFo
   return {
     openCalculatorPlanEditor: () =>
       openNewInspectionForm(createCalculatorInspectionForm(state.getState().settings, getToday())),
-    openHeaderEditor(inspectionId) {
-      const inspection = records.getInspection(inspectionId);
-      if (inspection?.status !== 'draft') return false;
-      return editorLifecycle.openEditor(inspectionId, createHeaderForm(inspection));
-    },
+    openHeaderEditor: (inspectionId) =>
+      openDraftEditor(context, {
+        inspectionId,
+        isSameTarget: ({ kind }) => kind === 'inspection',
+        createContent: (inspection) => ({ form: createHeaderForm(inspection) }),
+      }),
     openDuplicateEditor(inspectionId) {
       const inspection = records.getInspection(inspectionId);
       return openNewInspectionForm(inspection && createDuplicateForm(inspection, getToday()));

@@ -1,19 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import type { ScreenshotEntry } from '../screenshotEntry';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).click();
-}
-
-async function calculatePlan(page: Page, lotSize: string, aql?: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Calculator' }).click();
-  await page.getByRole('textbox', { name: 'Lot size' }).fill(lotSize);
-  await page.getByRole('textbox', { name: 'Lot size' }).blur();
-  if (!aql) return;
-  await pressButton(page, 'AQL, 2.5');
-  await page.getByRole('radio', { name: aql, exact: true }).click();
-}
+import { calculatePlan, getButton, pressButton, selectRadio } from '../steps';
 
 /** Returns the steps that calculate a plan and then press one button. */
 function createButtonSteps(
@@ -36,19 +22,19 @@ export const entries: ScreenshotEntry[] = [
     name: 'calculator-reduced',
     async steps(page) {
       await calculatePlan(page, '10,000,000');
-      await pressButton(page, 'Inspection type');
-      await page.getByRole('radio', { name: 'Reduced' }).click();
+      await pressButton(page, 'Inspection type, Normal');
+      await selectRadio(page, 'Reduced');
     },
   },
   {
     name: 'calculator-risk-poisson',
     async steps(page) {
       await calculatePlan(page, '1,000', '1000');
-      await page.getByRole('button', { name: 'Show in the table' }).scrollIntoViewIfNeeded();
+      await getButton(page, 'Show in the table').scrollIntoViewIfNeeded();
     },
   },
   { name: 'calculator-aql-picker', steps: createButtonSteps('AQL, 2.5', '35,001') },
-  { name: 'calculator-type-picker', steps: createButtonSteps('Inspection type', '1,000') },
+  { name: 'calculator-type-picker', steps: createButtonSteps('Inspection type, Normal', '1,000') },
   { name: 'calculator-level-help', steps: createButtonSteps('About inspection levels', '1,000') },
   { name: 'calculator-table-plan', steps: createButtonSteps('Show in the table', '200,000') },
   { name: 'calculator-table-arrow', steps: createButtonSteps('Show in the table', '5', '0.10') },

@@ -20,6 +20,8 @@ import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
 import { AqlPicker } from './AqlPicker';
 
+export const CLASS_PICKER_WIDTH = 144;
+
 interface ClassAqlRowsProps {
   aqls: ClassAqls;
   onChange: (changes: Partial<ClassAqls>) => void;
@@ -81,7 +83,7 @@ export function ClassAqlRows({ aqls, onChange, lot, error }: ClassAqlRowsProps):
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.sm },
+  rows: { gap: 6 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -91,5 +93,5 @@ const styles = StyleSheet.create({
   },
   // The text takes the spare width; the picker fills its line only after wrapping.
   text: { flexGrow: 1000, maxWidth: '100%' },
-  picker: { flexGrow: 1, minWidth: 136, maxWidth: '100%' },
+  picker: { flexGrow: 1, minWidth: CLASS_PICKER_WIDTH, maxWidth: '100%' },
 });

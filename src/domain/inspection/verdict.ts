@@ -76,7 +76,7 @@ function getOutcome(
 ): Pick<Verdict, 'outcome' | 'reason'> {
   const rejectionReasons = getRejectionReasons(classResults);
   if (rejectionReasons.length > 0) {
-    return { outcome: 'reject', reason: rejectionReasons.join('. ') };
+    return { outcome: 'reject', reason: rejectionReasons.join(' · ') };
   }
   if (unclassifiedCount > 0) {
     const subject = formatCount(unclassifiedCount, 'defect still needs', 'defects still need');

@@ -37,7 +37,7 @@ function SupplierSuggestions({ form }: { form: InspectionFormApi }): ReactElemen
 export function HeaderCard({ form }: { form: InspectionFormApi }): ReactElement {
   const { field: date } = useController({ control: form.control, name: 'inspectionDate' });
   return (
-    <Card>
+    <Card style={styles.card}>
       <ShortTextField
         form={form}
         name="title"
@@ -77,8 +77,9 @@ export function HeaderCard({ form }: { form: InspectionFormApi }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
   supplier: { gap: spacing.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
   reference: { flexGrow: 1, flexBasis: 140 },
   date: { flexGrow: 1, minWidth: 140 },
 });

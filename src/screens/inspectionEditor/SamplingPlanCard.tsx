@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { ClassAqlRows } from '../../components/plan/ClassAqlRows';
+import { CLASS_PICKER_WIDTH, ClassAqlRows } from '../../components/plan/ClassAqlRows';
 import { InspectionTypePicker } from '../../components/plan/InspectionTypePicker';
 import { LevelControl } from '../../components/plan/LevelControl';
 import { LotSizeField } from '../../components/plan/LotSizeField';
@@ -22,7 +22,7 @@ import type { PlanParameters } from '../../domain/inspection/inspection';
 import { parseLotSize } from '../../domain/sampling/lotSize';
 import { getCodeLetter, hasGap } from '../../domain/sampling/samplingPlan';
 import { formatNumber } from '../../domain/text/numbers';
-import { spacing } from '../../theme';
+import { MAX_FONT_SCALE, spacing } from '../../theme';
 import type { InspectionFormApi } from './formTypes';
 
 function PullBadge({ parameters }: { parameters: PlanParameters }): ReactElement {
@@ -58,6 +58,7 @@ function PlanNotes({ parameters }: { parameters: PlanParameters }): ReactElement
 
 export function SamplingPlanCard({ form }: { form: InspectionFormApi }): ReactElement {
   const { control, setValue, trigger } = form;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { errors, isSubmitted } = useFormState({ control });
   const [lotSizeText, level, inspectionType, aqlCritical, aqlMajor, aqlMinor] = useWatch({
     control,
@@ -75,26 +76,33 @@ export function SamplingPlanCard({ form }: { form: InspectionFormApi }): ReactEl
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         <AppText role="heading" variant="heading">
           Sampling plan
         </AppText>
         {parameters && <PullBadge parameters={parameters} />}
       </View>
-      <Controller
-        control={control}
-        name="lotSize"
-        render={({ field: { ref, onChange, onBlur } }) => (
-          <LotSizeField
-            ref={ref}
-            value={lotSizeText}
-            onChangeText={onChange}
-            onBlur={onBlur}
-            isRequired={isSubmitted}
-          />
-        )}
-      />
+      <View style={styles.lotSizeRow}>
+        <AppText variant="label" tone="secondary" style={styles.lotSizeLabel}>
+          Lot size
+        </AppText>
+        <Controller
+          control={control}
+          name="lotSize"
+          render={({ field: { ref, onChange, onBlur } }) => (
+            <LotSizeField
+              ref={ref}
+              value={lotSizeText}
+              onChangeText={onChange}
+              onBlur={onBlur}
+              isRequired={isSubmitted}
+              isLabelHidden
+              style={[styles.lotSizeField, { flexBasis: CLASS_PICKER_WIDTH * fontScale }]}
+            />
+          )}
+        />
+      </View>
       <LevelControl
         value={level}
         onChange={(value) => setValue('level', value)}
@@ -112,6 +120,15 @@ export function SamplingPlanCard({ form }: { form: InspectionFormApi }): ReactEl
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  lotSizeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
+  lotSizeLabel: { flexGrow: 1000 },
+  lotSizeField: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
