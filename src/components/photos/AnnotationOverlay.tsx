@@ -22,7 +22,6 @@ export function AnnotationOverlay({
       height="100%"
       viewBox={`0 0 ${photoSize.width} ${photoSize.height}`}
       preserveAspectRatio="xMidYMid slice"
-      pointerEvents="none"
       style={StyleSheet.absoluteFill}
     >
       {getAnnotationStrokes(annotations, photoSize).map(({ path, color, width }) => (

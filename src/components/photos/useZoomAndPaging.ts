@@ -60,7 +60,6 @@ export function useZoomAndPaging({
   });
 
   const pan = Gesture.Pan()
-    .withTestId('photo-pan')
     .minPointers(isDrawing ? 2 : 1)
     .averageTouches(true)
     .onStart(({ numberOfPointers }) => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/inspection/limits';
@@ -11,7 +12,7 @@ import {
   suggestDescriptions,
   type DescriptionIndex,
 } from '../../domain/suggestions/descriptionSuggestions';
-import { spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
 import { CommonDefectsSheet } from './CommonDefectsSheet';
 import type { DefectControl } from './defectControl';
 
@@ -61,11 +62,13 @@ export function DescriptionField({
         // The key scrolls the row back to its best match.
         <ChipRow key={query} label="Suggested descriptions">
           {query === '' && (
-            <Chip
-              label="Browse"
-              accessibilityLabel="Browse common defects"
+            <IconButton
+              variant="tinted"
               icon="list"
+              iconSize={20}
+              label="Browse common defects"
               onPress={() => setIsSheetOpen(true)}
+              style={styles.browseButton}
             />
           )}
           {suggestions.map((description) => (
@@ -85,5 +88,11 @@ export function DescriptionField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
+  field: { gap: 6 },
+  browseButton: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignSelf: 'center',
+    borderRadius: radius.full,
+  },
 });

@@ -12,7 +12,7 @@ import {
   MAX_PHOTO_COUNT,
   MAX_QUANTITY,
 } from '../../domain/inspection/limits';
-import { formatCount, formatNumber } from '../../domain/text/numbers';
+import { formatNumber } from '../../domain/text/numbers';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
@@ -31,14 +31,18 @@ interface DefectCommands {
   deleteDefect: (savedDefect: Defect) => Promise<void>;
 }
 
+function formatPhotoCount(photoCount: number): string {
+  return photoCount === 1 ? 'photo' : `${photoCount} photos`;
+}
+
 function describeMerge(target: Defect, source: MergeSource): string {
   const { description, severity, quantity } = target;
-  const existing = `“${description}” is already listed as ${severity ?? 'unclassified'} × ${quantity}.`;
+  const existing = `“${description}” is already listed as ${severity ?? 'unclassified'}, quantity ${quantity}.`;
   const limit = getExceededMergeLimit(target, source);
   if (limit) return `${existing} The two together would have ${MERGE_LIMIT_TEXTS[limit]}.`;
 
   const carriedParts = [
-    source.photoCount > 0 ? formatCount(source.photoCount, 'photo') : '',
+    source.photoCount > 0 ? formatPhotoCount(source.photoCount) : '',
     source.notes !== '' ? 'notes' : '',
   ].filter((part) => part !== '');
   const carried = carriedParts.length > 0 ? ` and keeps your ${carriedParts.join(' and ')}` : '';
@@ -75,9 +79,11 @@ export function useDefectCommands(
     // Photos that the form has removed or added are deleted too.
     const photoIds = new Set([...savedDefect.photos, ...photos].map(({ id }) => id));
     const photoCount = photoIds.size + pendingImages.length;
-    const photoText = photoCount === 1 ? 'photo' : `${photoCount} photos`;
     const isConfirmed = await dialog.confirm({
-      title: photoCount > 0 ? `Delete this defect and its ${photoText}?` : 'Delete this defect?',
+      title:
+        photoCount > 0
+          ? `Delete this defect and its ${formatPhotoCount(photoCount)}?`
+          : 'Delete this defect?',
       message: 'This cannot be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
