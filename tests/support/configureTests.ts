@@ -1,6 +1,6 @@
 import { format } from 'node:util';
 
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // Rendering the whole app can take seconds on a busy two-core machine.
 configure({ asyncUtilTimeout: 15_000 });
@@ -12,9 +12,9 @@ beforeEach(() => {
   console.error = console.warn = (...values: unknown[]) => consoleMessages.push(format(...values));
 });
 
-afterEach(() => {
+afterEach(async () => {
   // The library's own hook yields before it unmounts, which lets a timer render outside `act`.
-  cleanup();
+  await cleanupAsync();
   const messages = consoleMessages.splice(0);
   if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n\n')}`);
 });
