@@ -76,8 +76,6 @@ export function Sheet({
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
         topInset={top + spacing.xl}
         backdropComponent={Backdrop}
         backgroundComponent={Background}

@@ -6,7 +6,7 @@ import { useActions } from '../../providers/AppStoreProvider';
 import { LaunchLayout } from './LaunchLayout';
 
 export function LoadFailedScreen(): ReactElement {
-  const { launch } = useActions();
+  const actions = useActions();
   return (
     <LaunchLayout>
       <EmptyState
@@ -15,7 +15,7 @@ export function LoadFailedScreen(): ReactElement {
         title="Could not open your inspections"
         message="Lotmark has changed nothing. If Retry does not help, free some space and restart the phone. Do not uninstall the app: that erases your inspections."
       >
-        <Button label="Retry" icon="refresh" onPress={() => void launch()} />
+        <Button label="Retry" icon="refresh" onPress={() => void actions.launch()} />
       </EmptyState>
     </LaunchLayout>
   );
