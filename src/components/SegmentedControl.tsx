@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../providers/ServicesProvider';
-import { radius, shadows, sizes, spacing, useTheme } from '../theme';
+import { radius, shadows, sizes, spacing, useFontScale, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -25,10 +25,11 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(Infinity);
   const isTabs = kind === 'tabs';
-  // Two even rows keep each segment a full touch target on a narrow phone.
-  const needsTwoRows = width < options.length * sizes.touchTarget;
+  // Two even rows keep each segment a full touch target on a narrow phone or with large text.
+  const needsTwoRows = width < options.length * sizes.touchTarget * Math.max(1, fontScale);
   const columnCount = needsTwoRows ? Math.ceil(options.length / 2) : options.length;
   const minWidth = `${Math.floor(100 / columnCount)}%` as const;
 

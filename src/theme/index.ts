@@ -1,4 +1,5 @@
 export * from './metrics';
 export * from './themes';
 export * from './typography';
+export * from './useFontScale';
 export * from './useTheme';

@@ -29,7 +29,9 @@ export const entries: ScreenshotEntry[] = [
       await getField(page, 'Lot size').fill('60');
       await pressButton(page, /^Critical/);
       await selectRadio(page, '0.10');
-      await getField(page, 'Factory location').scrollIntoViewIfNeeded();
+      await getButton(page, /^Minor/).evaluate((button) =>
+        button.scrollIntoView({ block: 'center' }),
+      );
     },
   },
   {

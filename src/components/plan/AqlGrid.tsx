@@ -23,8 +23,10 @@ export function AqlGrid<Value extends ClassAql>({
   value,
   onChange,
   getPlan,
-}: AqlGridProps<Value>): ReactElement {
+  columnCount,
+}: AqlGridProps<Value> & { columnCount: number }): ReactElement {
   const { colors, tones } = useTheme();
+  const minWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
   return (
     <View style={styles.grid}>
       {options.map((option) => {
@@ -38,7 +40,7 @@ export function AqlGrid<Value extends ClassAql>({
             aria-checked={isSelected}
             accessibilityHint={plan ? formatPlan(plan) : undefined}
             onPress={() => onChange(option)}
-            style={styles.cell}
+            style={[styles.cell, { minWidth }]}
           >
             <View
               style={[
@@ -66,8 +68,7 @@ const CELL_PADDING = 3;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
-  // Three to a row, and fewer when large text widens them.
-  cell: { minWidth: '33.3%', padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

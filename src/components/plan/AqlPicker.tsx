@@ -1,15 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { isCountingDefects } from '../../domain/inspection/classPlans';
+import { isCountingDefects, isTableAql } from '../../domain/inspection/classPlans';
 import type { ClassAql } from '../../domain/inspection/inspection';
 import { useServices } from '../../providers/ServicesProvider';
-import { spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import { AppText } from '../AppText';
 import type { FieldProps } from '../Field';
 import { PickerField } from '../PickerField';
 import { Sheet } from '../Sheet';
 import { AqlGrid, type AqlGridProps } from './AqlGrid';
+
+/** The narrowest window that holds three options to a row at the default text size. */
+const THREE_COLUMN_WIDTH = 320;
 
 interface AqlPickerProps<Value extends ClassAql> extends FieldProps, AqlGridProps<Value> {
   valueText: string;
@@ -26,8 +29,14 @@ export function AqlPicker<Value extends ClassAql>({
 }: AqlPickerProps<Value>): ReactElement {
   const { haptics } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const { width } = useWindowDimensions();
+  const columnCount = width >= THREE_COLUMN_WIDTH * useFontScale() ? 3 : 2;
+  const namedOptions = options.filter((option) => !isTableAql(option));
+  const gridProps = { value, getPlan, onChange: handleChange };
   const groups = {
-    'Percent defective': options.filter((option) => !isCountingDefects(option)),
+    'Percent defective': options.filter(
+      (option) => isTableAql(option) && !isCountingDefects(option),
+    ),
     'Defects per 100 units': options.filter(isCountingDefects),
   };
   const hasPlans = options.some((option) => getPlan(option) !== null);
@@ -48,6 +57,13 @@ export function AqlPicker<Value extends ClassAql>({
         message="The worst average quality that the buyer tolerates. Lower is stricter. Consumer goods usually take 2.5 for major defects and 4.0 for minor."
       >
         <View role="radiogroup" aria-label={sheetTitle} style={styles.groups}>
+          {namedOptions.length > 0 && (
+            <AqlGrid
+              {...gridProps}
+              options={namedOptions}
+              columnCount={Math.min(namedOptions.length, columnCount - 1)}
+            />
+          )}
           {Object.entries(groups).map(([name, groupOptions]) => (
             <View key={name} style={styles.group}>
               <View style={styles.groupHeader}>
@@ -60,12 +76,7 @@ export function AqlPicker<Value extends ClassAql>({
                   </AppText>
                 )}
               </View>
-              <AqlGrid
-                options={groupOptions}
-                value={value}
-                onChange={handleChange}
-                getPlan={getPlan}
-              />
+              <AqlGrid {...gridProps} options={groupOptions} columnCount={columnCount} />
             </View>
           ))}
         </View>

@@ -5,6 +5,7 @@ import {
   AQL_FIELD_NAMES,
   formatClassAql,
   getClassPlans,
+  isTableAql,
   type ClassAqls,
 } from '../../domain/inspection/classPlans';
 import {
@@ -15,12 +16,13 @@ import {
 import { SEVERITIES, SEVERITY_LABELS, type Severity } from '../../domain/inspection/severity';
 import { formatPlan } from '../../domain/sampling/planText';
 import type { SamplingPlan } from '../../domain/sampling/samplingPlan';
-import { spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
 import { AqlPicker } from './AqlPicker';
 
 export const CLASS_PICKER_WIDTH = 144;
+const MIN_TEXT_WIDTH = 90;
 
 interface ClassAqlRowsProps {
   aqls: ClassAqls;
@@ -31,10 +33,12 @@ interface ClassAqlRowsProps {
 }
 
 function formatPickerValue(aql: ClassAql): string {
-  return aql === 'zero' || aql === 'none' ? formatClassAql(aql) : `AQL ${aql}`;
+  return isTableAql(aql) ? `AQL ${aql}` : formatClassAql(aql);
 }
 
 export function ClassAqlRows({ aqls, onChange, lot, error }: ClassAqlRowsProps): ReactElement {
+  const fontScale = useFontScale();
+
   function getPlan(severity: Severity, aql: ClassAql): SamplingPlan | null {
     if (!lot) return null;
     return getClassPlans({ ...aqls, ...lot, [AQL_FIELD_NAMES[severity]]: aql })[severity];
@@ -48,7 +52,7 @@ export function ClassAqlRows({ aqls, onChange, lot, error }: ClassAqlRowsProps):
         const plan = getPlan(severity, aqls[fieldName]);
         return (
           <View key={severity} style={styles.row}>
-            <View style={styles.text}>
+            <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
               <AppText weight="semibold" tone={severity}>
                 {label}
               </AppText>
@@ -59,7 +63,7 @@ export function ClassAqlRows({ aqls, onChange, lot, error }: ClassAqlRowsProps):
               )}
               {plan?.redirected && (
                 <AppText variant="caption" weight="medium" tone="primary">
-                  {`Arrow from ${plan.codeLetter} to ${plan.planLetter}`}
+                  {`Arrow: ${plan.codeLetter} to ${plan.planLetter}`}
                 </AppText>
               )}
             </View>
@@ -92,6 +96,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   // The text takes the spare width; the picker fills its line only after wrapping.
-  text: { flexGrow: 1000, maxWidth: '100%' },
+  text: { flexGrow: 1000 },
   picker: { flexGrow: 1, minWidth: CLASS_PICKER_WIDTH, maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { isDefectsPerHundredUnits } from '../sampling/parameters';
+import { isDefectsPerHundredUnits, type Aql } from '../sampling/parameters';
 import {
   getCodeLetter,
   getLetterSampleSize,
@@ -26,6 +26,10 @@ export function hasInspectedClass(aqls: ClassAqls): boolean {
   return SEVERITIES.some((severity) => aqls[AQL_FIELD_NAMES[severity]] !== 'none');
 }
 
+export function isTableAql(aql: ClassAql): aql is Aql {
+  return aql !== 'zero' && aql !== 'none';
+}
+
 export function formatClassAql(aql: ClassAql): string {
   if (aql === 'zero') return '0 allowed';
   return aql === 'none' ? 'Not inspected' : aql;
@@ -33,7 +37,7 @@ export function formatClassAql(aql: ClassAql): string {
 
 /** True if the class counts defects rather than defective units, so that Ac can exceed n. */
 export function isCountingDefects(aql: ClassAql): boolean {
-  return aql !== 'zero' && aql !== 'none' && isDefectsPerHundredUnits(aql);
+  return isTableAql(aql) && isDefectsPerHundredUnits(aql);
 }
 
 /** "0 allowed" is not in the tables: it takes the largest n of the other inspected classes. */

@@ -10,11 +10,12 @@ import { AQLS } from '../../domain/sampling/parameters';
 import { getSamplingPlan } from '../../domain/sampling/samplingPlan';
 import type { Settings } from '../../domain/settings/settings';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
-import { spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import { useSamplingInputs } from './useSamplingInputs';
 
 /** The text is stored with the settings, which a pasted document could make too large to read. */
 const MAX_LOT_SIZE_TEXT_LENGTH = 100;
+const MIN_LOT_SIZE_WIDTH = 140;
 
 interface CalculatorInputsCardProps {
   lotSizeRef: Ref<TextInput>;
@@ -28,6 +29,7 @@ export function CalculatorInputsCard({
 }: CalculatorInputsCardProps): ReactElement {
   const values = useAppState(({ settings }) => settings.calculatorInputs);
   const inputs = useSamplingInputs();
+  const fontScale = useFontScale();
   const actions = useActions();
 
   function setValues(changes: Partial<Settings['calculatorInputs']>): void {
@@ -44,7 +46,7 @@ export function CalculatorInputsCard({
             setValues({ lotSizeText: text.slice(0, MAX_LOT_SIZE_TEXT_LENGTH) })
           }
           isRequired={isLotSizeRequired}
-          style={styles.lotSize}
+          style={[styles.lotSize, { flexBasis: MIN_LOT_SIZE_WIDTH * fontScale }]}
         />
         <AqlPicker
           label="AQL"
@@ -73,6 +75,6 @@ export function CalculatorInputsCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  lotSize: { flexGrow: 1, flexBasis: 140 },
+  lotSize: { flexGrow: 1 },
   aql: { flexGrow: 1, minWidth: 92 },
 });

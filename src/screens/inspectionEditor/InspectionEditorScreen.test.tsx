@@ -147,7 +147,7 @@ describe('the sampling plan', () => {
       'n 13 · Ac 1 · Re 2',
     ]);
     expect(screen.getByText('Pull 20 · letter E')).toBeOnTheScreen();
-    expect(screen.getByText('Arrow from E to F')).toBeOnTheScreen();
+    expect(screen.getByText('Arrow: E to F')).toBeOnTheScreen();
     expect(screen.getByText('Count minor defects on the first 13')).toBeOnTheScreen();
   });
 

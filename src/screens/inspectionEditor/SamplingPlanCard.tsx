@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -22,7 +22,7 @@ import type { PlanParameters } from '../../domain/inspection/inspection';
 import { parseLotSize } from '../../domain/sampling/lotSize';
 import { getCodeLetter, hasGap } from '../../domain/sampling/samplingPlan';
 import { formatNumber } from '../../domain/text/numbers';
-import { MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import type { InspectionFormApi } from './formTypes';
 
 function PullBadge({ parameters }: { parameters: PlanParameters }): ReactElement {
@@ -58,7 +58,7 @@ function PlanNotes({ parameters }: { parameters: PlanParameters }): ReactElement
 
 export function SamplingPlanCard({ form }: { form: InspectionFormApi }): ReactElement {
   const { control, setValue, trigger } = form;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const { errors, isSubmitted } = useFormState({ control });
   const [lotSizeText, level, inspectionType, aqlCritical, aqlMajor, aqlMinor] = useWatch({
     control,
@@ -124,10 +124,9 @@ const styles = StyleSheet.create({
   lotSizeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
     columnGap: spacing.md,
   },
-  lotSizeLabel: { flexGrow: 1000 },
+  lotSizeLabel: { flexGrow: 1000, paddingTop: 15, paddingBottom: spacing.xs },
   lotSizeField: { flexGrow: 1 },
   header: {
     flexDirection: 'row',

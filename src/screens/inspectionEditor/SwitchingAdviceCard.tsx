@@ -27,10 +27,10 @@ function LotRow({ lot: { inspection, result } }: { lot: SeriesLot }): ReactEleme
   return (
     <View accessible style={styles.lot}>
       <View style={styles.lotText}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={2}>
           {inspection.title}
         </AppText>
-        <AppText variant="caption" tone="secondary" numberOfLines={1}>
+        <AppText variant="caption" tone="secondary" numberOfLines={2}>
           {[formatDate(inspection.inspectionDate), inspection.reference]
             .filter(Boolean)
             .join(' · ')}
