@@ -17,6 +17,7 @@ import { useDefectIncrement } from './defects/useDefectIncrement';
 import { getSectionOptions, type DetailSection } from './detailSections';
 import { PhotosSection } from './photos/PhotosSection';
 import { InspectionSummary } from './summary/InspectionSummary';
+import { VerdictStrip } from './VerdictStrip';
 
 type DetailItem = 'summary' | 'tabs' | Defect;
 
@@ -67,18 +68,21 @@ export function DetailList({
     [isDraft, openEditor, openDefectEditor, navigation],
   );
 
-  function renderItem({ item, index }: ListRenderItemInfo<DetailItem>): ReactElement {
+  function renderItem({ item, index, target }: ListRenderItemInfo<DetailItem>): ReactElement {
     if (item === 'summary') return <InspectionSummary inspection={inspection} />;
     if (item === 'tabs') {
       return (
-        <View style={[styles.tabs, { backgroundColor: colors.background }]}>
-          <SegmentedControl
-            kind="tabs"
-            label="Sections"
-            options={getSectionOptions(inspection)}
-            value={section}
-            onChange={onSectionChange}
-          />
+        <View style={{ backgroundColor: colors.background }}>
+          {target === 'StickyHeader' && <VerdictStrip inspection={inspection} />}
+          <View style={styles.tabs}>
+            <SegmentedControl
+              kind="tabs"
+              label="Sections"
+              options={getSectionOptions(inspection)}
+              value={section}
+              onChange={onSectionChange}
+            />
+          </View>
         </View>
       );
     }

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { HEADER_MAX_FONT_SCALE } from '../../components/HeaderBar';
+import { Icon } from '../../components/Icon';
+import { VERDICT_APPEARANCES } from '../../components/VerdictBadge';
+import { isOnHold } from '../../domain/checks/checkSummary';
+import type { Inspection } from '../../domain/inspection/inspection';
+import { getVerdict, VERDICT_LABELS } from '../../domain/inspection/verdict';
+import { spacing, useTheme } from '../../theme';
+
+/** Keeps the verdict in view, on one line, once its card has scrolled away. */
+export function VerdictStrip({ inspection }: { inspection: Inspection }): ReactElement {
+  const { tones } = useTheme();
+  const { outcome, reason } = getVerdict(inspection);
+  const { tone, icon } = VERDICT_APPEARANCES[outcome];
+  const textProps = { tone, numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
+  return (
+    <View accessible style={[styles.strip, { backgroundColor: tones[tone].tint }]}>
+      <Icon name={icon} size={18} tone={tone} />
+      <AppText variant="label" weight="bold" {...textProps}>
+        {VERDICT_LABELS[outcome]}
+      </AppText>
+      <AppText variant="caption" {...textProps} style={styles.reason}>
+        {isOnHold(outcome, inspection.checks) ? 'Hold for buyer' : reason}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+  },
+  reason: { flex: 1 },
+});
