@@ -54,10 +54,9 @@ export function createFakeFileSystem(appProcess: FakeProcess): FileSystem {
     getDisplayUri: (uri) => appProcess.runOperation(() => uri),
     hasFile: (uri) => runCall('hasFile', uri, () => device.files.has(uri)),
     listFileNames: (directoryUri) =>
-      runCall('listFileNames', directoryUri, () => {
-        const names = device.listFilePaths(directoryUri).map((path) => path.replace(/\/.*/, ''));
-        return [...new Set(names)].map(decodeURIComponent);
-      }),
+      runCall('listFileNames', directoryUri, () =>
+        getEntryNames(device.listFilePaths(directoryUri)),
+      ),
     getFileSize: (uri) => runCall('getFileSize', uri, () => device.readFile(uri).length),
     getDirectorySize: (directoryUri) =>
       runCall('getDirectorySize', directoryUri, () =>

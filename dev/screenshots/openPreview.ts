@@ -34,7 +34,7 @@ export async function openPreview(page: Page, query: PreviewQuery = {}): Promise
 }
 
 /** Waits until the DOM stops changing. A progress indicator never does, hence the upper bound. */
-async function waitForStableDom(page: Page): Promise<void> {
+export async function waitForStableDom(page: Page): Promise<void> {
   const deadline = Date.now() + MAX_SETTLE_DURATION_MS;
   let previousHtml = '';
   while (Date.now() < deadline) {
