@@ -18,7 +18,8 @@ const HEADER_ROW = html`<div class="row header">
 function formatSampleShare({ quantity, classResult }: NumberedDefect): string {
   if (!classResult?.plan) return 'Not counted';
   const percent = (quantity / classResult.plan.sampleSize) * 100;
-  if (isCountingDefects(classResult.aql)) return `${percent.toFixed(1)} per 100`;
+  if (isCountingDefects(classResult.aql))
+    return `${formatNumber(Number(percent.toFixed(1)))} per 100`;
   return percent < 0.05 ? '< 0.1%' : `${percent.toFixed(1)}%`;
 }
 

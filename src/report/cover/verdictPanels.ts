@@ -55,7 +55,7 @@ function getChecksPanel({ checks }: Inspection, { outcome }: Verdict): Panel | n
   return {
     ...panel,
     tone: 'warning',
-    headline: isOnHold(outcome, checks) ? 'Hold for buyer' : 'Failed',
+    headline: isOnHold(outcome, checks) ? 'Hold for buyer' : `${failedNames.length} failed`,
     detail: `${formatFailures(failedNames)} ${passedCount} passed, ${otherCounts}.`,
   };
 }

@@ -14,7 +14,7 @@ export const REPORT_STYLES = html`<style>
     -webkit-text-size-adjust: none; text-size-adjust: none;
   }
   body {
-    color: #1f1f1f; font: 12px/17px -apple-system, Roboto, sans-serif;
+    padding: 0 1px; color: #1f1f1f; font: 12px/17px -apple-system, Roboto, sans-serif;
     overflow-wrap: anywhere; word-wrap: break-word;
   }
   .unbreakable, .row, .columns, .field, .panels, .chips { break-inside: avoid; }
@@ -70,6 +70,7 @@ export const REPORT_STYLES = html`<style>
 
   .row { display: flex; padding: 5px 10px; border-bottom: 1px solid #e3e3e3; }
   .row > * { flex: none; width: 12%; text-align: right; font-variant-numeric: tabular-nums; }
+  .row > * + * { padding-left: 6px; }
   .row > :first-child { flex: 1; min-width: 0; text-align: left; font-variant-numeric: normal; }
   .row > .narrow { width: 9%; }
   .row > .wide { width: 15%; }
@@ -102,9 +103,9 @@ export const REPORT_STYLES = html`<style>
 
   .signers { display: flex; justify-content: space-between; padding: 8px 10px 0; }
   .signer { width: 46%; }
-  .signer .signature { display: block; width: 100%; height: 96px; border-bottom: 1px solid; }
+  .signer .signature { display: block; width: 100%; height: 110px; border-bottom: 1px solid; }
   .signer svg.signature { stroke: #1f1f1f; stroke-width: 4; }
-  .signer p.signature { padding-top: 72px; color: #595959; }
+  .signer p.signature { padding-top: 86px; color: #595959; }
   .signer .name { min-height: 21px; padding-top: 4px; font-weight: 700; }
 
   @media screen {

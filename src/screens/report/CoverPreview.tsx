@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppState } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { CSS_PIXELS_PER_POINT, PAGE_SIZES } from '../../report/pageFormat';
-import { radius, shadows, spacing, useTheme } from '../../theme';
+import { MAX_FONT_SCALE, radius, shadows, spacing, useTheme } from '../../theme';
 
-/** Leaves the file's name and size in view below the page. */
-const WINDOW_HEIGHT_FRACTION = 0.48;
+/** Leaves the file's name and size in view below the page. Larger text shrinks the page. */
+const WINDOW_HEIGHT_FRACTION = 0.44;
 
 const PLACEHOLDER_BARS = [
   { width: '45%', height: '4%' },
@@ -23,7 +23,10 @@ export function CoverPreview({ html }: { html: string | null }): ReactElement {
   const { colors } = useTheme();
   const pageSize = useAppState(({ settings }) => PAGE_SIZES[settings.paperSize]);
   const aspectRatio = pageSize.width / pageSize.height;
-  const width = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION * aspectRatio;
+  const { height, fontScale } = useWindowDimensions();
+  const width =
+    (height * WINDOW_HEIGHT_FRACTION * aspectRatio) /
+    Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   return (
     <View style={[styles.sheet, { width, backgroundColor: colors.surface }]}>
       <View style={[styles.page, { aspectRatio }]}>
@@ -53,6 +56,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   page: { width: '100%', borderRadius: radius.input, overflow: 'hidden' },
-  placeholder: { flex: 1, gap: spacing.md, padding: spacing.lg },
+  placeholder: { flex: 1, justifyContent: 'space-evenly', paddingHorizontal: '7%' },
   bar: { borderRadius: spacing.xs },
 });

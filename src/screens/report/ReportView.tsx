@@ -71,6 +71,7 @@ export function ReportView({ inspection, contentHash }: ReportViewProps): ReactE
       {readyReport && failure && failure !== 'cancelled' && (
         <RegenerateFailureNotice failure={failure} onRetry={retry} />
       )}
+      {readyReport && <ReportNotices reportExport={readyReport.reportExport} />}
       {hasPreview ? (
         <CoverPreview html={readyReport?.coverHtml ?? null} />
       ) : (
@@ -78,13 +79,10 @@ export function ReportView({ inspection, contentHash }: ReportViewProps): ReactE
       )}
       {isBuilding && <ExportProgressCard progress={state.progress} onCancel={cancel} />}
       {readyReport && (
-        <>
-          <FileCard
-            reportExport={readyReport.reportExport}
-            onShowPages={() => showPages(readyReport.reportExport)}
-          />
-          <ReportNotices reportExport={readyReport.reportExport} />
-        </>
+        <FileCard
+          reportExport={readyReport.reportExport}
+          onShowPages={() => showPages(readyReport.reportExport)}
+        />
       )}
       {earlierExports.length > 0 && (
         <EarlierRevisions exports={earlierExports} onShare={share} onShowPages={showPages} />
