@@ -20,5 +20,6 @@ export const SCENARIO_DESCRIPTIONS = {
   'sharing-unavailable': 'The demo on a device that cannot share',
   'print-failure': 'The demo with a printer that fails',
   'print-pending': 'The demo with a printer that never finishes',
+  'checksum-pending': 'The demo with a backup or restore that never finishes',
 };
 export type ScenarioName = keyof typeof SCENARIO_DESCRIPTIONS;

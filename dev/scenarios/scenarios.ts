@@ -19,6 +19,7 @@ import {
   replacePrinter,
   reportLowSpace,
   suspendRecordReads,
+  suspendChecksums,
   type Fault,
 } from './faults';
 import {
@@ -118,6 +119,7 @@ export const SCENARIOS: Record<ScenarioName, Scenario> = {
   },
   'sharing-unavailable': { seed: seedDraftDemo, fault: disableSharing },
   'print-failure': { seed: seedDraftDemo, fault: replacePrinter(rejectCall) },
+  'checksum-pending': { seed: seedDraftDemo, fault: suspendChecksums },
   'print-pending': {
     seed: seedDraftDemo,
     fault: replacePrinter(() => new Promise(() => undefined)),

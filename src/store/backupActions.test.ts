@@ -55,13 +55,11 @@ describe('createBackup', () => {
     const { settings, inspections, files } = readJsonEntry(entries, 'lotmark-manifest.json');
 
     expect([settings, ...inspections, ...files]).toEqual(
-      entries
-        .slice(2)
-        .map(({ header, data }) => ({
-          name: header.name,
-          byteCount: data.length,
-          md5: getMd5(data),
-        })),
+      entries.slice(2).map(({ header, data }) => ({
+        name: header.name,
+        byteCount: data.length,
+        md5: getMd5(data),
+      })),
     );
   });
 

@@ -16,15 +16,14 @@ import { useToast } from '../../providers/ToastProvider';
 import type { BackupFile } from '../../store/backupActions';
 
 const READY_CONTENT = {
-  icon: 'checkmark',
-  tone: 'accept',
-  title: 'Backup ready',
-  message: 'Save it away from this phone: to a cloud drive, a computer or a chat.',
+  icon: 'share-outline',
+  title: 'Backup ready to save',
+  message:
+    'It protects you only once it is off this phone: in a cloud drive, on a computer or in a chat.',
 } as const;
 
 const SHARED_CONTENT = {
   icon: 'help',
-  tone: 'primary',
   title: 'Was the backup saved?',
   message: 'Lotmark cannot see where the file went. Check that it arrived, then confirm.',
 } as const;

@@ -8,7 +8,7 @@ import { VerdictBadge } from '../../components/VerdictBadge';
 import { getAllPhotos, type Inspection } from '../../domain/inspection/inspection';
 import { getVerdict } from '../../domain/inspection/verdict';
 import { formatDate, formatTime } from '../../domain/text/dates';
-import { formatCount } from '../../domain/text/numbers';
+import { formatCount, formatNumber } from '../../domain/text/numbers';
 import type { RestoreConflict } from '../../storage/backup/restorePlanner';
 import { spacing } from '../../theme';
 
@@ -23,23 +23,25 @@ interface ConflictCardProps {
   onChange: (keepsBoth: boolean) => void;
 }
 
-function describeVersion(inspection: Inspection): string {
-  const { defects, exports, updatedAt } = inspection;
-  const counts = [
-    formatCount(defects.length, 'defect'),
-    formatCount(getAllPhotos(inspection).length, 'photo'),
-    formatCount(exports.length, 'report'),
-  ];
-  return `${counts.join(' · ')}\nChanged ${formatDate(updatedAt)}, ${formatTime(updatedAt)}`;
+interface VersionProps {
+  label: string;
+  /** Null if the record could not be read. */
+  inspection: Inspection | null;
 }
 
-function Version({
-  label,
-  inspection,
-}: {
-  label: string;
-  inspection: Inspection | null;
-}): ReactElement {
+function describeVersion(inspection: Inspection): string {
+  const { exports, updatedAt } = inspection;
+  const classCounts = getVerdict(inspection).classResults.map(
+    ({ count, severity }) => `${formatNumber(count)} ${severity}`,
+  );
+  return [
+    classCounts.join(' · '),
+    `${formatCount(getAllPhotos(inspection).length, 'photo')} · ${formatCount(exports.length, 'report')}`,
+    `Changed ${formatDate(updatedAt)}, ${formatTime(updatedAt)}`,
+  ].join('\n');
+}
+
+function Version({ label, inspection }: VersionProps): ReactElement {
   return (
     <View style={styles.version}>
       <View style={styles.versionText}>
@@ -58,7 +60,9 @@ export function ConflictCard({ conflict, keepsBoth, onChange }: ConflictCardProp
   const { title } = phoneInspection ?? inspection;
   return (
     <Card>
-      <AppText variant="heading">{title}</AppText>
+      <AppText variant="heading" numberOfLines={3}>
+        {title}
+      </AppText>
       <Version label="On this phone" inspection={phoneInspection} />
       <Version label="In the backup" inspection={inspection} />
       <SegmentedControl

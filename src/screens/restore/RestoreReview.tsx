@@ -5,16 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { VerdictBadge } from '../../components/VerdictBadge';
 import type { Inspection } from '../../domain/inspection/inspection';
-import { getVerdict } from '../../domain/inspection/verdict';
-import { formatDate } from '../../domain/text/dates';
 import type { RestoreConflict } from '../../storage/backup/restorePlanner';
 import type { RestorePreview } from '../../store/restoreActions';
 import { spacing } from '../../theme';
+import { AdditionCard } from './AdditionCard';
 import { ConflictCard } from './ConflictCard';
 import { RestoreSummary } from './RestoreSummary';
 
@@ -58,19 +54,6 @@ function getInitialKeepBothIds({ conflicts }: RestorePreview): ReadonlySet<strin
   return new Set(unreadable.map(({ inspection }) => inspection.id));
 }
 
-function AdditionCard({ inspection }: { inspection: Inspection }): ReactElement {
-  const { title, supplier, inspectionDate } = inspection;
-  return (
-    <Card isFlush>
-      <ListRow
-        title={title}
-        subtitle={[supplier, formatDate(inspectionDate)].filter(Boolean).join(' · ')}
-        trailing={<VerdictBadge outcome={getVerdict(inspection).outcome} />}
-      />
-    </Card>
-  );
-}
-
 export function RestoreReview({ header, preview, onRestore }: RestoreReviewProps): ReactElement {
   const [keepBothIds, setKeepBothIds] = useState(() => getInitialKeepBothIds(preview));
   const items = useMemo(() => getItems(preview), [preview]);
@@ -108,7 +91,7 @@ export function RestoreReview({ header, preview, onRestore }: RestoreReviewProps
         <BottomBar>
           <Button
             label="Restore"
-            icon="download-outline"
+            icon="arrow-undo-outline"
             onPress={() => onRestore(keepBothIds)}
             style={styles.action}
           />

@@ -50,7 +50,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
       return (
         <StepLayout action={chooseAction}>
           <EmptyState
-            icon="download-outline"
+            icon="arrow-undo-outline"
             title="Restore from a backup"
             message="Lotmark checks the file and shows what it will add. It never overwrites or deletes an inspection on this phone."
           />
@@ -83,7 +83,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
     case 'restoring':
       return (
         <StepLayout>
-          <JobProgress icon="download-outline" title="Restoring" fraction={step.fraction} />
+          <JobProgress icon="arrow-undo-outline" title="Restoring" fraction={step.fraction} />
         </StepLayout>
       );
     case 'failed':

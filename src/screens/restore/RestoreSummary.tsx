@@ -49,7 +49,7 @@ export function RestoreSummary({ preview, keepBothIds }: RestoreSummaryProps): R
         <ContentCells counts={counts} />
         <Detail
           icon="shield-checkmark-outline"
-          text={`Backup of ${formatDate(createdAt)}, ${formatTime(createdAt)}. Every checksum matches.`}
+          text={`Backup of ${formatDate(createdAt)}, ${formatTime(createdAt)}, checked.`}
         />
         {settingNames !== '' && (
           <Detail icon="settings-outline" text={`Settings: ${settingNames}.`} />

@@ -38,7 +38,7 @@ export function DataSection(): ReactElement {
         />
         <Divider />
         <ListRow
-          icon="download-outline"
+          icon="arrow-undo-outline"
           title="Restore from a backup"
           onPress={() => navigation.navigate('Restore')}
         />

@@ -35,10 +35,7 @@ export function StorageCard(): ReactElement {
 
   return (
     <Card>
-      <CardHeading
-        title="Storage"
-        caption="To free space, back up old inspections, then delete them."
-      />
+      <CardHeading title="Storage" caption="Back up old inspections before deleting them." />
       {ROWS.map(({ label, field }) => {
         const text = formatMeasurement(measurement, field);
         return (
