@@ -52,6 +52,7 @@ export const crashDatePicker: Fault = () => ({
   DatePicker: () => {
     throw new Error('The scenario makes the date picker throw while rendering');
   },
+});
 
 export const suspendChecksums: Fault = ({ fileSystem }) => ({
   fileSystem: { ...fileSystem, getMd5: () => new Promise(() => undefined) },

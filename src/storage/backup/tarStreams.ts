@@ -1,11 +1,8 @@
 import { createTarDecoder, createTarPacker, type TarHeader } from 'modern-tar';
 
-import type { FileReader, FileSystem } from '../../services/types';
+import type { FileSystem } from '../../services/types';
 import { InvalidArchiveError } from './backupErrors';
 import type { ProgressTracker } from './progressTracker';
-
-// Every abort and cancel here passes a reason. Without one, modern-tar calls AbortSignal.abort,
-// which React Native lacks.
 
 const CHUNK_BYTE_COUNT = 256 * 1024;
 
@@ -31,17 +28,14 @@ export interface TarReader {
 /** Tells a failed or cancelled read from the errors that modern-tar raises itself. */
 class InputError extends Error {}
 
-/** Never rejects: a failure aborts `stream`, and so reaches whoever reads from it. */
 async function copyFileToStream(
   fileSystem: FileSystem,
   uri: string,
-  stream: WritableStream<Uint8Array>,
+  writer: WritableStreamDefaultWriter<Uint8Array>,
   afterChunk: (byteCount: number) => Promise<void>,
 ): Promise<void> {
-  const writer = stream.getWriter();
-  let reader: FileReader | undefined;
+  const reader = await fileSystem.openReader(uri);
   try {
-    reader = await fileSystem.openReader(uri);
     let chunk = await reader.read(CHUNK_BYTE_COUNT);
     while (chunk.length > 0) {
       await writer.write(chunk);
@@ -49,10 +43,8 @@ async function copyFileToStream(
       chunk = await reader.read(CHUNK_BYTE_COUNT);
     }
     await writer.close();
-  } catch (cause) {
-    await writer.abort(new InputError(`Stopped reading uri=${uri}`, { cause }));
   } finally {
-    reader?.close();
+    reader.close();
   }
 }
 
@@ -68,12 +60,13 @@ export async function writeTarFile(
   async function packSources(): Promise<void> {
     for (const { name, byteCount, uri } of sources) {
       const body = controller.add({ name, size: byteCount, type: 'file', mtime: modifiedAt });
-      await copyFileToStream(fileSystem, uri, body, (count) => progress.advance(count));
+      await copyFileToStream(fileSystem, uri, body.getWriter(), (count) => progress.advance(count));
     }
     controller.finalize();
   }
 
-  // A failure on either side errors `readable`, which stops the other side.
+  // A failure on either side errors `readable`, which stops the other side. Aborting an entry's
+  // stream instead would make modern-tar call AbortSignal.abort, which React Native lacks.
   const packing = packSources().catch((error: unknown) => controller.error(error));
   try {
     await readable.pipeTo(new WritableStream({ write: (chunk: Uint8Array) => file.write(chunk) }));
@@ -118,15 +111,18 @@ export function openTarFile(
   progress: ProgressTracker,
 ): TarReader {
   const decoder = createTarDecoder({ strict: true });
+  const writer = decoder.writable.getWriter();
   const entries = decoder.readable.getReader();
   const closedError = new Error(`The tar reader is closed: archiveUri=${archiveUri}`);
   let isClosed = false;
 
   // After an error the decoder buffers all that it is given, so the input has to stop by itself.
-  const feeding = copyFileToStream(fileSystem, archiveUri, decoder.writable, async (byteCount) => {
+  const feeding = copyFileToStream(fileSystem, archiveUri, writer, async (byteCount) => {
     if (isClosed) throw closedError;
     await progress.advance(byteCount);
-  });
+  }).catch((cause: unknown) =>
+    writer.abort(new InputError(`Stopped reading ${archiveUri}`, { cause })),
+  );
 
   return {
     async readEntry() {
