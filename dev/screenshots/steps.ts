@@ -31,3 +31,23 @@ export async function calculatePlan(page: Page, lotSize: string, aql?: string): 
   await pressButton(page, 'AQL, 2.5');
   await selectRadio(page, aql);
 }
+
+export async function scrollToTop(page: Page, text: string | RegExp): Promise<void> {
+  await page
+    .getByText(text)
+    .filter({ visible: true })
+    .last()
+    .evaluate((element) => {
+      element.style.scrollMarginTop = '88px';
+      element.scrollIntoView({ block: 'start' });
+    });
+}
+
+export async function openSection(page: Page, name: RegExp, title?: RegExp): Promise<void> {
+  await openInspection(page, title);
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [name, text] of Object.entries(values)) await getField(page, name).fill(text);
+}

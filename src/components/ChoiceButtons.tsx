@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../providers/ServicesProvider';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ChoiceButtonsProps<Value extends string> {
   /** The accessible name of the group. Wrap the control in a `Field` to draw a label. */
   label: string;
-  options: readonly { value: Value; label: string; tone: Tone }[];
+  /** `icon` marks the option while it is selected, and defaults to a tick. */
+  options: readonly { value: Value; label: string; tone: Tone; icon?: IconName }[];
   value: Value | null;
   /** Also called for a press on the selected option. */
   onChange: (value: Value) => void;
@@ -48,7 +49,7 @@ export function ChoiceButtons<Value extends string>({
               isSelected && { backgroundColor: color },
             ]}
           >
-            {isSelected && <Icon name="checkmark" size={16} tone="onTone" />}
+            {isSelected && <Icon name={option.icon ?? 'checkmark'} size={16} tone="onTone" />}
             <AppText weight="semibold" tone={isSelected ? 'onTone' : option.tone}>
               {option.label}
             </AppText>

@@ -69,3 +69,9 @@ export function getStoredDefects(app) {
 export function getPhotoFilePaths({ device }) {
   return device.listFilePaths().filter((filePath) => filePath.startsWith('photos/'));
 }
+
+export async function openMugsSection(name, overrides = {}) {
+  const app = await openMugs(overrides);
+  await app.press(name, 'tab');
+  return app;
+}

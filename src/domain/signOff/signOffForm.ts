@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../inspection/limits';
 import { timestampSchema } from '../schemaFields';
 import { createTextFieldSchema } from '../text/textField';
-import { signatureSchema, signOffSchema } from './signOff';
+import { signatureSchema, signOffSchema, type Signer } from './signOff';
 
 const signOffValuesSchema = v.omit(signOffSchema, ['signedAt']);
 export type SignOffValues = v.InferOutput<typeof signOffValuesSchema>;
@@ -15,28 +15,25 @@ export const signOffFormSchema = v.object({
   values: signOffValuesSchema,
 });
 
+function createSignerFieldsSchema(requiredMessage?: string): v.GenericSchema<Signer> {
+  return v.object({
+    name: createTextFieldSchema(MAX_SHORT_TEXT_LENGTH, requiredMessage),
+    signature: signatureSchema,
+  });
+}
+
 /** The factory may decline to take part, but its signature or comment needs a name. */
-export const signOffFieldsSchema: v.GenericSchema<SignOffValues> = v.pipe(
-  v.object({
-    inspector: v.object({
-      name: createTextFieldSchema(MAX_SHORT_TEXT_LENGTH, 'Enter the inspector’s name'),
-      signature: signatureSchema,
-    }),
-    factory: v.object({
-      name: createTextFieldSchema(MAX_SHORT_TEXT_LENGTH),
-      signature: signatureSchema,
-    }),
-    factoryComment: createTextFieldSchema(MAX_LONG_TEXT_LENGTH),
-  }),
-  v.forward(
-    v.check(
-      ({ factory, factoryComment }) =>
-        factory.name !== '' || (factory.signature.length === 0 && factoryComment === ''),
-      'Enter the name of the person who signs or comments',
+export const signOffFieldsSchema: v.GenericSchema<SignOffValues> = v.lazy((input) => {
+  const { factory, factoryComment } = v.parse(signOffValuesSchema, input);
+  const isNameRequired = factory.signature.length > 0 || factoryComment.trim() !== '';
+  return v.object({
+    inspector: createSignerFieldsSchema('Enter the inspector’s name'),
+    factory: createSignerFieldsSchema(
+      isNameRequired ? 'Enter the name of the person who signs or comments' : undefined,
     ),
-    ['factory', 'name'],
-  ),
-);
+    factoryComment: createTextFieldSchema(MAX_LONG_TEXT_LENGTH),
+  });
+});
 
 export function createBlankSignOffValues(inspectorName: string): SignOffValues {
   return {

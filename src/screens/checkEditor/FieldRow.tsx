@@ -1,15 +1,15 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 
 /** Fits nine digits at the default text size. */
 const MIN_FIELD_WIDTH = 112;
 
 /** Lays short fields out side by side, and wraps them on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = MIN_FIELD_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
+  const flexBasis = MIN_FIELD_WIDTH * fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (

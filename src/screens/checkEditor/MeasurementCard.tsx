@@ -70,7 +70,7 @@ export function MeasurementCard({ control }: { control: CheckFormControl }): Rea
         message={
           band
             ? `Passes from ${formatToleranceRange({ ...band, unit: measurement.unit })}`
-            : 'Enter the nominal value and both tolerances'
+            : 'Fill these in to see the limits'
         }
       />
       <ReadingFields control={control} band={band} />

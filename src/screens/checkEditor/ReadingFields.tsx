@@ -61,7 +61,8 @@ export function ReadingFields({ control, band }: ReadingFieldsProps): ReactEleme
         onFocus={() => setFocusedIndex(index)}
         onBlur={() => setFocusedIndex(null)}
         inputStyle={
-          state !== null && state !== 'within' && { borderColor: color, backgroundColor: tint }
+          state !== null &&
+          state !== 'within' && { borderColor: color, outlineColor: color, backgroundColor: tint }
         }
       />
     );

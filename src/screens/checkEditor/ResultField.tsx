@@ -16,7 +16,7 @@ import type { CheckFormControl } from './checkFormControl';
 const OPTIONS = checkResultSchema.options.map((value) => ({
   value,
   label: CHECK_RESULT_LABELS[value],
-  tone: CHECK_RESULT_APPEARANCES[value].tone,
+  ...CHECK_RESULT_APPEARANCES[value],
 }));
 
 export function ResultField({ control }: { control: CheckFormControl }): ReactElement {

@@ -10,7 +10,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { formatTimestamp } from '../../domain/text/dates';
 import { useInspection } from '../../providers/AppStoreProvider';
 import { SIGNATURE_PREVIEW_HEIGHT, SignatureDrawing } from './SignatureDrawing';
-import { SIGNER_ROLES, SIGNER_TEXT } from './signerRoles';
+import { SIGNER_ROLES, SIGNER_LABELS } from './signerRoles';
 
 export function ReadOnlySignOff({ inspectionId }: { inspectionId: string }): ReactElement | null {
   const signOff = useInspection(inspectionId)?.signOff;
@@ -23,12 +23,12 @@ export function ReadOnlySignOff({ inspectionId }: { inspectionId: string }): Rea
         const { name, signature } = signOff[role];
         return (
           <Card key={role}>
-            <CardHeader title={SIGNER_TEXT[role].title} />
+            <CardHeader title={SIGNER_LABELS[role].title} />
             {name !== '' && <AppText variant="input">{name}</AppText>}
             {signature.length === 0 ? (
               <AppText tone="secondary">Not signed</AppText>
             ) : (
-              <View accessible role="img" aria-label={`${SIGNER_TEXT[role].noun} signature`}>
+              <View accessible role="img" aria-label={SIGNER_LABELS[role].signature}>
                 <SignatureDrawing signature={signature} height={SIGNATURE_PREVIEW_HEIGHT} />
               </View>
             )}

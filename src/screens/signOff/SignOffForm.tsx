@@ -14,7 +14,7 @@ import { useActions, useInspection } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
 import { FindingsSummary } from './FindingsSummary';
 import { SignatureField } from './SignatureField';
-import { SIGNER_ROLES, SIGNER_TEXT } from './signerRoles';
+import { SIGNER_ROLES, SIGNER_LABELS } from './signerRoles';
 
 export function SignOffForm(): ReactElement {
   const { saveSignOffEditor } = useActions();
@@ -48,11 +48,11 @@ export function SignOffForm(): ReactElement {
       {inspection && <FindingsSummary inspection={inspection} />}
       {SIGNER_ROLES.map((role) => (
         <Card key={role}>
-          <CardHeader title={SIGNER_TEXT[role].title} />
+          <CardHeader title={SIGNER_LABELS[role].title} />
           <FormTextField
             control={control}
             name={`${role}.name`}
-            label={`${SIGNER_TEXT[role].noun} name`}
+            label={SIGNER_LABELS[role].name}
             characterLimit={MAX_SHORT_TEXT_LENGTH}
             autoCapitalize="words"
             autoCorrect={false}

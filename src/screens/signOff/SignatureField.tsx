@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import type { SignOffValues } from '../../domain/signOff/signOffForm';
 import { SIGNATURE_PREVIEW_HEIGHT, SignatureDrawing } from './SignatureDrawing';
 import { SignaturePad } from './SignaturePad';
-import { SIGNER_TEXT, type SignerRole } from './signerRoles';
+import { SIGNER_LABELS, type SignerRole } from './signerRoles';
 
 interface SignatureFieldProps {
   control: Control<SignOffValues>;
@@ -17,7 +17,7 @@ interface SignatureFieldProps {
 export function SignatureField({ control, role }: SignatureFieldProps): ReactElement {
   const { field } = useController({ control, name: `${role}.signature` });
   const [isPadOpen, setIsPadOpen] = useState(false);
-  const label = `${SIGNER_TEXT[role].noun} signature`;
+  const label = SIGNER_LABELS[role].signature;
   const openPad = (): void => setIsPadOpen(true);
   return (
     <>
@@ -30,7 +30,7 @@ export function SignatureField({ control, role }: SignatureFieldProps): ReactEle
           onPress={openPad}
         />
       ) : (
-        <Field label={label} hint="Tap it to sign again.">
+        <Field label={label} hint="Tap it to change it.">
           <Touchable aria-label={label} onPress={openPad}>
             <SignatureDrawing signature={field.value} height={SIGNATURE_PREVIEW_HEIGHT} />
           </Touchable>

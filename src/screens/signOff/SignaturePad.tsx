@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -33,18 +33,22 @@ export function SignaturePad({
   const { top, bottom } = useSafeAreaInsets();
   const [strokes, setStrokes] = useState(signature);
   const [size, setSize] = useState(SIGNATURE_SIZE);
-  const toRelativePoint = ({ x, y }: { x: number; y: number }): RelativePoint => ({
-    x: x / size.width,
-    y: y / size.height,
-  });
 
-  const draw = Gesture.Pan()
-    .withTestId('signature-draw')
-    .minDistance(0)
-    .maxPointers(1)
-    .runOnJS(true)
-    .onBegin((event) => setStrokes((current) => startStroke(current, toRelativePoint(event))))
-    .onUpdate((event) => setStrokes((current) => extendStroke(current, toRelativePoint(event))));
+  // Memoized, so that each point does not configure the native handler again.
+  const draw = useMemo(() => {
+    const toRelativePoint = ({ x, y }: { x: number; y: number }): RelativePoint => ({
+      x: x / size.width,
+      y: y / size.height,
+    });
+
+    return Gesture.Pan()
+      .withTestId('signature-draw')
+      .minDistance(0)
+      .maxPointers(1)
+      .runOnJS(true)
+      .onBegin((event) => setStrokes((current) => startStroke(current, toRelativePoint(event))))
+      .onUpdate((event) => setStrokes((current) => extendStroke(current, toRelativePoint(event))));
+  }, [size]);
 
   return (
     <Overlay label={title} onRequestClose={onClose}>

@@ -1,7 +1,11 @@
 export const SIGNER_ROLES = ['inspector', 'factory'] as const;
 export type SignerRole = (typeof SIGNER_ROLES)[number];
 
-export const SIGNER_TEXT: Record<SignerRole, { title: string; noun: string }> = {
-  inspector: { title: 'Inspector', noun: 'Inspector' },
-  factory: { title: 'Factory representative', noun: 'Factory' },
+export const SIGNER_LABELS = {
+  inspector: { title: 'Inspector', name: 'Inspector’s name', signature: 'Inspector’s signature' },
+  factory: {
+    title: 'Factory',
+    name: 'Representative’s name',
+    signature: 'Representative’s signature',
+  },
 };

@@ -61,7 +61,7 @@ export function CartonCard({ inspection, sample }: CartonCardProps): ReactElemen
   return (
     <Card>
       <CardHeader
-        title={isDraft ? `Open ${selection}` : `Drew ${selection}`}
+        title={isDraft ? `Open ${selection}` : `Selected ${selection}`}
         action={isDraft ? changeAction : undefined}
       />
       <CartonNotice inspection={inspection} sample={sample} />

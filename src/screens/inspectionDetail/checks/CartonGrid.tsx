@@ -5,11 +5,11 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import type { Carton } from '../../../domain/cartons/cartonSample';
 import { formatNumber } from '../../../domain/text/numbers';
-import { MAX_FONT_SCALE, sizes, spacing } from '../../../theme';
+import { sizes, spacing, useFontScale } from '../../../theme';
 import { CartonCell, type CartonHandlers } from './CartonCell';
 
-/** A draw can hold 3,150 cartons. 30 fills whole rows of 2, 3, 5 or 6. */
-const PAGE_SIZE = 30;
+/** A draw can hold 3,150 cartons, so the grid shows one page of them. */
+const PAGE_ROW_COUNT = 6;
 const CELL_GAP = 6;
 const DIGIT_WIDTH = 10;
 const MIN_DIGIT_COUNT = 3;
@@ -23,41 +23,43 @@ interface CartonGridProps {
 }
 
 function useColumnCount(digitCount: number): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   // The screen and the card are each padded on both sides.
   const gridWidth = Math.min(width, sizes.maxContentWidth) - 4 * spacing.lg;
-  const textWidth = digitCount * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const textWidth = digitCount * DIGIT_WIDTH * fontScale;
   const cellWidth = Math.max(sizes.touchTarget, textWidth + spacing.md);
   return Math.max(1, Math.floor((gridWidth + CELL_GAP) / (cellWidth + CELL_GAP)));
 }
 
 export function CartonGrid({ cartons, unitCounts, handlers }: CartonGridProps): ReactElement {
-  const [startIndex, setStartIndex] = useState(() => {
-    const unopenedIndex = Math.max(
-      0,
-      cartons.findIndex(({ isOpened }) => !isOpened),
-    );
-    return unopenedIndex - (unopenedIndex % PAGE_SIZE);
-  });
-  const page = cartons.slice(startIndex, startIndex + PAGE_SIZE);
-  const endIndex = startIndex + page.length;
   const columnCount = useColumnCount(
     Math.max(MIN_DIGIT_COUNT, String(cartons.at(-1)?.number).length),
   );
+  const pageSize = PAGE_ROW_COUNT * columnCount;
+  const [visibleIndex, setVisibleIndex] = useState(() =>
+    Math.max(
+      0,
+      cartons.findIndex(({ isOpened }) => !isOpened),
+    ),
+  );
+  const startIndex = visibleIndex - (visibleIndex % pageSize);
+  const page = cartons.slice(startIndex, startIndex + pageSize);
+  const endIndex = startIndex + page.length;
   const replacements = page.flatMap(({ number, replacedNumber }) =>
     replacedNumber === null ? [] : [`${number} instead of ${replacedNumber}`],
   );
 
   return (
     <>
-      {cartons.length > PAGE_SIZE && (
+      {cartons.length > pageSize && (
         <View style={styles.pager}>
           <IconButton
             icon="chevron-back"
             label="Previous cartons"
             tone="primary"
             isDisabled={startIndex === 0}
-            onPress={() => setStartIndex(startIndex - PAGE_SIZE)}
+            onPress={() => setVisibleIndex(startIndex - pageSize)}
           />
           <AppText variant="label" tone="secondary" isCentered style={styles.range}>
             {`${formatNumber(startIndex + 1)}–${formatNumber(endIndex)} of ${formatNumber(cartons.length)}`}
@@ -67,7 +69,7 @@ export function CartonGrid({ cartons, unitCounts, handlers }: CartonGridProps): 
             label="Next cartons"
             tone="primary"
             isDisabled={endIndex === cartons.length}
-            onPress={() => setStartIndex(endIndex)}
+            onPress={() => setVisibleIndex(endIndex)}
           />
         </View>
       )}

@@ -43,8 +43,8 @@ export function CartonNotice({ inspection, sample }: CartonNoticeProps): ReactEl
   };
   return (
     <Notice
-      title="The plan changed after this draw"
-      message={`These cartons cannot hold the sample of ${formatCount(lot.sampleSize, 'unit')}.`}
+      title="The plan changed"
+      message={`These cartons hold fewer than ${formatCount(lot.sampleSize, 'unit')}.`}
       actions={isDraft ? [drawAction] : []}
     />
   );
