@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { VerdictBadge } from '../../components/VerdictBadge';
 import { getAllPhotos, type Inspection } from '../../domain/inspection/inspection';
@@ -43,14 +44,14 @@ function describeVersion(inspection: Inspection): string {
 
 function Version({ label, inspection }: VersionProps): ReactElement {
   return (
-    <View style={styles.version}>
-      <View style={styles.versionText}>
-        <AppText variant="label">{label}</AppText>
-        <AppText variant="caption" tone="secondary">
-          {inspection ? describeVersion(inspection) : 'Could not be read'}
-        </AppText>
+    <View accessible>
+      <View style={styles.versionHeading}>
+        <AppText weight="semibold">{label}</AppText>
+        {inspection && <VerdictBadge outcome={getVerdict(inspection).outcome} />}
       </View>
-      {inspection && <VerdictBadge outcome={getVerdict(inspection).outcome} />}
+      <AppText variant="caption" tone="secondary">
+        {inspection ? describeVersion(inspection) : 'Could not be read'}
+      </AppText>
     </View>
   );
 }
@@ -63,7 +64,9 @@ export function ConflictCard({ conflict, keepsBoth, onChange }: ConflictCardProp
       <AppText variant="heading" numberOfLines={3}>
         {title}
       </AppText>
+      <Divider />
       <Version label="On this phone" inspection={phoneInspection} />
+      <Divider />
       <Version label="In the backup" inspection={inspection} />
       <SegmentedControl
         label={`Version to keep of ${title}`}
@@ -81,6 +84,11 @@ export function ConflictCard({ conflict, keepsBoth, onChange }: ConflictCardProp
 }
 
 const styles = StyleSheet.create({
-  version: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  versionText: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  versionHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

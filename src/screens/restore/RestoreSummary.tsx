@@ -49,7 +49,7 @@ export function RestoreSummary({ preview, keepBothIds }: RestoreSummaryProps): R
         <ContentCells counts={counts} />
         <Detail
           icon="shield-checkmark-outline"
-          text={`Backup of ${formatDate(createdAt)}, ${formatTime(createdAt)}, checked.`}
+          text={`Intact backup of ${formatDate(createdAt)}, ${formatTime(createdAt)}`}
         />
         {settingNames !== '' && (
           <Detail icon="settings-outline" text={`Settings: ${settingNames}.`} />
@@ -67,6 +67,13 @@ export function RestoreSummary({ preview, keepBothIds }: RestoreSummaryProps): R
           />
         )}
       </Card>
+      {conflicts.length > 0 && (
+        <Notice
+          tone="primary"
+          icon="git-compare-outline"
+          message={`${formatCount(conflicts.length, 'inspection differs', 'inspections differ')} from the backup. Choose below what to keep.`}
+        />
+      )}
       {missingFileCount > 0 && (
         <Notice
           message={`${formatCount(missingFileCount, 'photo or report was', 'photos or reports were')} already missing when this backup was made.`}

@@ -28,7 +28,7 @@ export function DataSection(): ReactElement {
     <>
       <Card isFlush>
         <View style={styles.heading}>
-          <CardHeading title="Your data" caption="Without a backup, a lost phone takes it all." />
+          <CardHeading title="Your data" caption="Keep a copy in case this phone is lost." />
         </View>
         <ListRow
           icon="archive-outline"
