@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppState } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { CSS_PIXELS_PER_POINT, PAGE_SIZES } from '../../report/pageFormat';
-import { MAX_FONT_SCALE, radius, shadows, spacing, useTheme } from '../../theme';
+import { radius, shadows, spacing, useFontScale, useTheme } from '../../theme';
 
 /** Leaves the file's name and size in view below the page. Larger text shrinks the page. */
 const WINDOW_HEIGHT_FRACTION = 0.44;
@@ -23,10 +23,9 @@ export function CoverPreview({ html }: { html: string | null }): ReactElement {
   const { colors } = useTheme();
   const pageSize = useAppState(({ settings }) => PAGE_SIZES[settings.paperSize]);
   const aspectRatio = pageSize.width / pageSize.height;
-  const { height, fontScale } = useWindowDimensions();
-  const width =
-    (height * WINDOW_HEIGHT_FRACTION * aspectRatio) /
-    Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const width = (height * WINDOW_HEIGHT_FRACTION * aspectRatio) / Math.max(fontScale, 1);
   return (
     <View style={[styles.sheet, { width, backgroundColor: colors.surface }]}>
       <View style={[styles.page, { aspectRatio }]}>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { getCurrentExport } from '../../domain/inspection/reportExport';
+import { useFontScale } from '../../theme';
 import { CoverPreview } from './CoverPreview';
 import { EarlierRevisions } from './EarlierRevisions';
 import { ExportFailureState, RegenerateFailureNotice } from './ExportFailureMessage';
@@ -26,10 +27,7 @@ interface ReportViewProps {
 export function ReportView({ inspection, contentHash }: ReportViewProps): ReactElement {
   const { state, report, regenerate, retry, cancel } = useReportExport(inspection.id);
   const { share, showPages } = useReportFile();
-  const buttonStyle = [
-    styles.button,
-    { flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale },
-  ];
+  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * useFontScale() }];
 
   const currentExport = getCurrentExport(inspection.exports, contentHash);
   const earlierExports = inspection.exports.filter(

@@ -1,13 +1,9 @@
 import { useRef } from 'react';
 
+import { SHARE_PROBLEM_TEXTS, type ProblemText } from '../../components/backup/problemTexts';
 import type { ReportExport } from '../../domain/inspection/reportExport';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
-
-interface FileProblem {
-  title: string;
-  message: string;
-}
 
 interface ReportFileControl {
   share: (reportExport: ReportExport) => void;
@@ -19,19 +15,7 @@ const FILE_MISSING = {
   message: 'Only the latest revision can be created again, with Regenerate.',
 };
 
-const SHARE_PROBLEMS = {
-  sheetClosed: null,
-  fileMissing: FILE_MISSING,
-  unavailable: {
-    title: 'Sharing is not available',
-    message: 'This phone offers no way to share files. The PDF is kept with the inspection.',
-  },
-  storageFull: {
-    title: 'Not enough storage',
-    message: 'The PDF is kept. Free up some space on the phone, then share it again.',
-  },
-  failed: { title: 'Could not share the PDF', message: 'The PDF is kept. Try again.' },
-};
+const SHARE_PROBLEMS = { ...SHARE_PROBLEM_TEXTS, fileMissing: FILE_MISSING };
 
 const PREVIEW_PROBLEMS = {
   previewClosed: null,
@@ -48,7 +32,7 @@ export function useReportFile(): ReportFileControl {
   const { showMessage } = useDialog();
   const isOpeningRef = useRef(false);
 
-  async function openSheet(open: () => Promise<FileProblem | null>): Promise<void> {
+  async function openSheet(open: () => Promise<ProblemText | null>): Promise<void> {
     if (isOpeningRef.current) return;
     isOpeningRef.current = true;
     try {
