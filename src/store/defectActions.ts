@@ -16,6 +16,7 @@ import { mergeDefect } from '../domain/inspection/defectMerge';
 import type { Inspection } from '../domain/inspection/inspection';
 import type { Refusal } from '../domain/inspection/refusal';
 import { isEditorOfKind, type EditorSaveResult } from './editor/editorLifecycle';
+import { openDraftEditor } from './editor/openDraftEditor';
 import type { ChangeResult } from './records';
 import type { StoreContext } from './storeContext';
 
@@ -38,7 +39,7 @@ export interface DefectActions {
 type DefectEdit = (inspection: Inspection, input: DefectInput, now: string) => Inspection | Refusal;
 
 export function createDefectActions(context: StoreContext): DefectActions {
-  const { state, records, editorAccess, editorLifecycle } = context;
+  const { records, editorAccess, editorLifecycle } = context;
 
   function saveForm(fields: DefectFields, edit: DefectEdit): Promise<EditorSaveResult> {
     return editorLifecycle.saveEditor('defect', ({ inspectionId, form, photos }) =>
@@ -49,25 +50,16 @@ export function createDefectActions(context: StoreContext): DefectActions {
   }
 
   return {
-    openDefectEditor(inspectionId, defectId) {
-      const inspection = records.getInspection(inspectionId);
-      if (inspection?.status !== 'draft') return false;
-      if (defectId === undefined) {
-        return editorLifecycle.openEditor(inspectionId, createBlankDefectForm(createId()));
-      }
-
-      // With two forms for one defect, saving the older would delete the newer one's photos.
-      const unfinishedEditor = state
-        .getState()
-        .unfinishedEditors.find(({ form }) => form.kind === 'defect' && form.defectId === defectId);
-      if (unfinishedEditor) return editorLifecycle.resumeEditor(unfinishedEditor.id);
-
-      const defect = findDefect(inspection, defectId);
-      return (
-        defect !== undefined &&
-        editorLifecycle.openEditor(inspectionId, createDefectForm(defect), defect.photos)
-      );
-    },
+    openDefectEditor: (inspectionId, defectId) =>
+      openDraftEditor(context, {
+        inspectionId,
+        isSameTarget: (form) => form.kind === 'defect' && form.defectId === defectId,
+        createContent(inspection) {
+          if (defectId === undefined) return { form: createBlankDefectForm(createId()) };
+          const defect = findDefect(inspection, defectId);
+          return defect && { form: createDefectForm(defect), photos: defect.photos };
+        },
+      }),
     saveDefectEditor: (fields) => saveForm(fields, upsertDefect),
     mergeDefectEditor: (fields, targetDefectId) =>
       saveForm(fields, (inspection, input, now) =>

@@ -1,5 +1,6 @@
 import { buildDefect } from '../builders/inspectionBuilders';
-import { renderDetail } from '../support/defectEditorSteps';
+import { getStoredDefects, openMugs } from '../support/inspectorSteps';
+import { flushUpdates } from '../support/renderApp';
 
 /** The shutter, then the system camera's confirmation. */
 const TAPS_PER_CAPTURE = 2;
@@ -15,48 +16,49 @@ const REFERENCE_DEFECTS = [
   { description: 'Leaks', severity: 'Critical', repeatCount: 0 },
 ];
 
-/** Starts on the detail screen. The returned user can tap, but has no way to type. */
+/** Starts on the detail screen. Counts each press, and each use of the system camera. */
 async function renderTapCounter(overrides = {}) {
-  const { press, device, readStoredDefects } = await renderDetail(overrides);
+  const app = await openMugs(overrides);
   let pressCount = 0;
   return {
-    readStoredDefects,
-    getTapCount: () => pressCount + device.pickerRequests.length * TAPS_PER_CAPTURE,
-    tap: (name, role = 'button') => {
+    app,
+    getTapCount: () => pressCount + app.device.pickerRequests.length * TAPS_PER_CAPTURE,
+    async tap(name, role = 'button') {
       pressCount += 1;
-      return press(name, role);
+      await app.press(name, role);
+      await flushUpdates();
     },
   };
 }
 
 describe('tap counts', () => {
   it('logs a repeat defect in 1 tap', async () => {
-    const { tap, getTapCount, readStoredDefects } = await renderTapCounter({
+    const { tap, getTapCount, app } = await renderTapCounter({
       defects: [buildDefect()],
     });
 
     await tap('Add one to Chip on rim');
 
-    expect(await readStoredDefects()).toMatchObject([{ quantity: 2 }]);
+    expect(getStoredDefects(app)).toMatchObject([{ quantity: 2 }]);
     expect(getTapCount()).toBe(1);
   });
 
   it('logs a new defect with a photo in 6 taps', async () => {
-    const { tap, getTapCount, readStoredDefects } = await renderTapCounter();
+    const { tap, getTapCount, app } = await renderTapCounter();
 
     await tap('Add defect with photo');
     await tap('Major', 'radio');
     await tap('Chip on rim');
     await tap('Save');
 
-    expect(await readStoredDefects()).toMatchObject([
+    expect(getStoredDefects(app)).toMatchObject([
       { description: 'Chip on rim', severity: 'major', photos: [{ source: 'camera' }] },
     ]);
     expect(getTapCount()).toBe(6);
   });
 
   it('logs 8 kinds of defect with 2 photos each and 12 repeats in 84 taps', async () => {
-    const { tap, getTapCount, readStoredDefects } = await renderTapCounter();
+    const { tap, getTapCount, app } = await renderTapCounter();
 
     for (const { description, severity, repeatCount } of REFERENCE_DEFECTS) {
       await tap('Add defect with photo');
@@ -67,7 +69,7 @@ describe('tap counts', () => {
       for (let index = 0; index < repeatCount; index += 1) await tap(`Add one to ${description}`);
     }
 
-    expect(await readStoredDefects()).toMatchObject(
+    expect(getStoredDefects(app)).toMatchObject(
       REFERENCE_DEFECTS.map(({ description, severity, repeatCount }) => ({
         description,
         severity: severity.toLowerCase(),

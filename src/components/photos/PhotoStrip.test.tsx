@@ -2,22 +2,23 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeImage } from '../../../dev/fakes/fakeImage';
 import { buildDefect, buildPhoto } from '../../../tests/builders/inspectionBuilders';
-import { renderDetail } from '../../../tests/support/defectEditorSteps';
+import { addPhoto, CHIP_ROW, openMugs } from '../../../tests/support/inspectorSteps';
 import { changeAppState, flushUpdates } from '../../../tests/support/renderApp';
 
 async function openStrip(photoCount = 0) {
   const photos = Array.from({ length: photoCount }, () => buildPhoto());
-  const app = await renderDetail({ defects: [buildDefect({ photos })] });
-  await app.press(/^Chip on rim,/);
+  const app = await openMugs({ defects: [buildDefect({ photos })] });
+  await app.press(CHIP_ROW);
+  await flushUpdates();
   return app;
 }
 
 describe('PhotoStrip', () => {
   it('shows a pending tile until the photo is stored', async () => {
-    const { press, device } = await openStrip();
-    const releaseResize = device.deferCalls(({ method }) => method === 'resizeImage');
+    const app = await openStrip();
+    const releaseResize = app.device.deferCalls(({ method }) => method === 'resizeImage');
 
-    await press('Camera');
+    await addPhoto(app);
     expect(screen.getByLabelText('Adding photo')).toBeOnTheScreen();
     releaseResize();
     await flushUpdates();
@@ -34,10 +35,10 @@ describe('PhotoStrip', () => {
   });
 
   it('says so when the gallery returns more than fit', async () => {
-    const { press, device } = await openStrip(9);
-    device.pickerResults.push([createFakeImage(), createFakeImage()]);
+    const app = await openStrip(9);
+    app.device.pickerResults.push([createFakeImage(), createFakeImage()]);
 
-    await press('Gallery');
+    await addPhoto(app, 'Gallery');
 
     expect(screen.getByText('The limit is 10 photos')).toBeOnTheScreen();
   });
@@ -46,55 +47,57 @@ describe('PhotoStrip', () => {
     ['Camera', 'camera', 'Camera access is off'],
     ['Gallery', 'gallery', 'Photo library access is off'],
   ])('offers Settings when %s is denied', async (label, source, expectedTitle) => {
-    const { press, device } = await openStrip();
-    device.permissions[source] = false;
+    const app = await openStrip();
+    app.device.permissions[source] = false;
 
-    await press(label);
-    await press('Open Settings');
+    await addPhoto(app, label);
+    await app.press('Open Settings');
+    await flushUpdates();
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-    expect(device.appSettingsOpenCount).toBe(1);
+    expect(app.device.appSettingsOpenCount).toBe(1);
   });
 
   it('drops the permission message when access is granted in Settings', async () => {
-    const { press, device } = await openStrip();
-    device.permissions.camera = false;
-    await press('Camera');
+    const app = await openStrip();
+    app.device.permissions.camera = false;
+    await addPhoto(app);
 
-    device.permissions.camera = true;
+    app.device.permissions.camera = true;
     await changeAppState('active');
 
     expect(screen.queryByText('Camera access is off')).toBeNull();
   });
 
   it('says so when the picker fails', async () => {
-    const { press, device } = await openStrip();
-    device.pickerResults.push(new Error('Picker failed'));
+    const app = await openStrip();
+    app.device.pickerResults.push(new Error('Picker failed'));
 
-    await press('Gallery');
+    await addPhoto(app, 'Gallery');
 
     expect(screen.getByText('No photo was added')).toBeOnTheScreen();
   });
 
   it('adds the photo on Retry when the disk was full', async () => {
-    const { press, device } = await openStrip();
-    device.truncatesImages = true;
-    await press('Camera');
+    const app = await openStrip();
+    app.device.truncatesImages = true;
+    await addPhoto(app);
     expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
 
-    device.truncatesImages = false;
-    await press('Retry');
+    app.device.truncatesImages = false;
+    await app.press('Retry');
+    await flushUpdates();
 
     expect(screen.getByText('1 of 10')).toBeOnTheScreen();
   });
 
   it('keeps reporting a failed photo when a later one is added', async () => {
-    const { press, device } = await openStrip();
-    device.truncatesImages = true;
-    await press('Camera');
+    const app = await openStrip();
+    app.device.truncatesImages = true;
+    await addPhoto(app);
 
-    device.truncatesImages = false;
-    await press('Camera');
+    app.device.truncatesImages = false;
+    await addPhoto(app);
 
     expect(screen.getByText('1 photo is still not added')).toBeOnTheScreen();
   });

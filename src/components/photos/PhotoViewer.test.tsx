@@ -3,7 +3,13 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildDefect, buildPhoto } from '../../../tests/builders/inspectionBuilders';
-import { renderDetail } from '../../../tests/support/defectEditorSteps';
+import {
+  CHIP_ROW,
+  getStoredDefects,
+  openMugs,
+  pressInDialog,
+  saveForm,
+} from '../../../tests/support/inspectorSteps';
 import { flushUpdates } from '../../../tests/support/renderApp';
 
 const ARROW = { kind: 'arrow', start: { x: 0.25, y: 0.2 }, end: { x: 0.75, y: 0.5 } };
@@ -16,9 +22,10 @@ async function openViewer({
   status = 'draft',
   isMissing = false,
 }) {
-  const app = await renderDetail({ status, defects: [buildDefect({ photos })] });
+  const app = await openMugs({ status, defects: [buildDefect({ photos })] });
   if (isMissing) app.device.deleteFile(app.device.documentDirectoryUri + photos[0].filePath);
-  await app.press(/^Chip on rim,/);
+  await app.press(CHIP_ROW);
+  await flushUpdates();
   await app.press(openedName);
   fireEvent(screen.getByTestId('photo-stage'), 'layout', {
     nativeEvent: { layout: { width: 400, height: 600 } },
@@ -40,10 +47,10 @@ function dragArrow(endState = State.END) {
   ]);
 }
 
-async function saveAnnotations({ press, readStoredDefects }) {
-  await press('Close');
-  await press('Save');
-  return (await readStoredDefects())[0].photos.map(({ annotations }) => annotations);
+async function saveAnnotations(app) {
+  await app.press('Close');
+  await saveForm(app);
+  return getStoredDefects(app)[0].photos.map(({ annotations }) => annotations);
 }
 
 describe('paging', () => {
@@ -54,9 +61,10 @@ describe('paging', () => {
   });
 
   it('moves on Next photo, which stops at the last', async () => {
-    const { press } = await openViewer({ photos: [buildPhoto(), buildPhoto()] });
+    const app = await openViewer({ photos: [buildPhoto(), buildPhoto()] });
 
-    await press('Next photo');
+    await app.press('Next photo');
+    await flushUpdates();
 
     expect(screen.getByRole('img', { name: 'Photo 2' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
@@ -66,23 +74,23 @@ describe('paging', () => {
 describe('Delete', () => {
   it('shows the previous photo when the last is deleted', async () => {
     const photos = [buildPhoto(), buildPhoto()];
-    const { press, pressInDialog } = await openViewer({ photos, openedName: 'Photo 2' });
+    const app = await openViewer({ photos, openedName: 'Photo 2' });
 
-    await press('Delete');
-    await pressInDialog('Delete photo');
+    await app.press('Delete');
+    await pressInDialog(app, 'Delete photo');
 
     expect(screen.getByText('1 / 1')).toBeOnTheScreen();
   });
 
   it('closes the viewer and keeps the file until Save when the only photo is deleted', async () => {
     const photo = buildPhoto();
-    const { press, pressInDialog, device } = await openViewer({ photos: [photo] });
+    const app = await openViewer({ photos: [photo] });
 
-    await press('Delete');
-    await pressInDialog('Delete photo');
+    await app.press('Delete');
+    await pressInDialog(app, 'Delete photo');
 
     expect(screen.queryByTestId('photo-viewer')).toBeNull();
-    expect(device.listFilePaths()).toEqual([photo.filePath]);
+    expect(app.device.listFilePaths()).toEqual([photo.filePath]);
   });
 
   it('is the only tool when the file is missing', async () => {
@@ -153,16 +161,16 @@ describe('mark-up', () => {
   });
 
   it('is discarded with the form', async () => {
-    const { press, pressInDialog, readStoredDefects } = await openViewer({
+    const app = await openViewer({
       photos: [buildPhoto()],
     });
-    await press('Arrow', 'switch');
+    await app.press('Arrow', 'switch');
     await dragArrow();
 
-    await press('Close');
-    await press('Cancel');
-    await pressInDialog('Discard');
+    await app.press('Close');
+    await app.press('Cancel');
+    await pressInDialog(app, 'Discard');
 
-    expect(await readStoredDefects()).toMatchObject([{ photos: [{ annotations: [] }] }]);
+    expect(getStoredDefects(app)).toMatchObject([{ photos: [{ annotations: [] }] }]);
   });
 });

@@ -1,47 +1,55 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDefect, buildPhoto } from '../../../tests/builders/inspectionBuilders';
-import { queryEditorHeading, renderDetail } from '../../../tests/support/defectEditorSteps';
+import {
+  addPhoto,
+  CHIP_ROW,
+  enterText,
+  getStoredDefects,
+  openMugs,
+  pressInDialog,
+  saveForm,
+} from '../../../tests/support/inspectorSteps';
 import { changeAppState, findDialog, flushUpdates } from '../../../tests/support/renderApp';
 
 async function openNewDefect(overrides = {}) {
-  const app = await renderDetail(overrides);
+  const app = await openMugs(overrides);
   await app.press('Add defect');
   return app;
 }
 
 async function openSavedDefect(defectOverrides = {}, overrides = {}) {
-  const app = await renderDetail({ defects: [buildDefect(defectOverrides)], ...overrides });
-  await app.press(/^Chip on rim,/);
+  const app = await openMugs({ defects: [buildDefect(defectOverrides)], ...overrides });
+  await app.press(CHIP_ROW);
+  await flushUpdates();
   return app;
 }
 
-async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
+function queryEditorHeading() {
+  return screen.queryByRole('heading', { name: /^(Add|Edit) defect$/ });
 }
 
 describe('severity', () => {
   it('stays unselected when a suggestion was major before', async () => {
-    const { press } = await openNewDefect({ defects: [buildDefect({ severity: 'major' })] });
+    const app = await openNewDefect({ defects: [buildDefect({ severity: 'major' })] });
 
-    await press('Chip on rim');
+    await app.press('Chip on rim');
 
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 
   it('is explained in a sheet', async () => {
-    const { press } = await openNewDefect();
+    const app = await openNewDefect();
 
-    await press('About severity');
+    await app.press('About severity');
 
     expect(screen.getByText('Could hurt someone or break the law.')).toBeOnTheScreen();
   });
 
   it('shows the smaller sample when the chosen class has one', async () => {
-    const { press } = await openNewDefect({ lotSize: 60 });
+    const app = await openNewDefect({ lotSize: 60 });
 
-    await press('Minor', 'radio');
+    await app.press('Minor', 'radio');
 
     expect(screen.getByText('Count minor defects on the first 13')).toBeOnTheScreen();
   });
@@ -49,38 +57,38 @@ describe('severity', () => {
 
 describe('description', () => {
   it('is required', async () => {
-    const { press, readStoredDefects } = await openNewDefect();
+    const app = await openNewDefect();
 
-    await press('Save');
+    await saveForm(app);
 
     expect(screen.getByText('Describe the defect')).toBeOnTheScreen();
-    expect(await readStoredDefects()).toEqual([]);
+    expect(getStoredDefects(app)).toEqual([]);
   });
 
   it('narrows the chips as it is typed', async () => {
     await openNewDefect();
 
-    await fillField('Description', 'pinh');
+    await enterText('Description', 'pinh');
 
     expect(screen.getByRole('button', { name: 'Pinholes in glaze' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Chip on rim' })).toBeNull();
   });
 
   it('is replaced when a second chip is pressed', async () => {
-    const { press } = await openNewDefect();
+    const app = await openNewDefect();
 
-    await press('Chip on rim');
-    await press('Crack in body');
+    await app.press('Chip on rim');
+    await app.press('Crack in body');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Crack in body');
   });
 
   it('can be chosen by product type', async () => {
-    const { press } = await openNewDefect();
+    const app = await openNewDefect();
 
-    await press('Browse common defects');
-    await press('Packaging');
-    await press('Carton crushed');
+    await app.press('Browse common defects');
+    await app.press('Packaging');
+    await app.press('Carton crushed');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Carton crushed');
     expect(screen.queryByText('Common defects')).toBeNull();
@@ -89,10 +97,10 @@ describe('description', () => {
 
 describe('quantity', () => {
   it('steps from a typed number', async () => {
-    const { press } = await openNewDefect();
+    const app = await openNewDefect();
 
-    await fillField('Quantity', '１２');
-    await press('Increase quantity');
+    await enterText('Quantity', '１２');
+    await app.press('Increase quantity');
 
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('13');
   });
@@ -109,29 +117,29 @@ describe('quantity', () => {
   it('names the cause at once when it has a decimal point', async () => {
     await openNewDefect();
 
-    await fillField('Quantity', '1.5');
+    await enterText('Quantity', '1.5');
 
     expect(screen.getByText('Enter a whole number, without a decimal point')).toBeOnTheScreen();
   });
 
   it('warns but saves when it exceeds the sample', async () => {
-    const { press, readStoredDefects } = await openSavedDefect();
+    const app = await openSavedDefect();
 
-    await fillField('Quantity', '81');
+    await enterText('Quantity', '81');
     expect(screen.getByText(/81 major in a sample of 80/)).toBeOnTheScreen();
-    await press('Save');
+    await saveForm(app);
 
-    expect(await readStoredDefects()).toMatchObject([{ quantity: 81 }]);
+    expect(getStoredDefects(app)).toMatchObject([{ quantity: 81 }]);
   });
 });
 
 describe('a duplicate', () => {
   async function saveDuplicate(savedOverrides = {}) {
     const app = await openNewDefect({ defects: [buildDefect({ quantity: 3, ...savedOverrides })] });
-    await app.press('Camera');
+    await addPhoto(app);
     await app.press('Major', 'radio');
     await app.press('Chip on rim');
-    await app.press('Save');
+    await saveForm(app);
     return app;
   }
 
@@ -142,28 +150,28 @@ describe('a duplicate', () => {
   });
 
   it('joins the saved defect on Add to it', async () => {
-    const { pressInDialog, readStoredDefects } = await saveDuplicate();
+    const app = await saveDuplicate();
 
-    await pressInDialog('Add to it');
+    await pressInDialog(app, 'Add to it');
 
-    expect(await readStoredDefects()).toMatchObject([{ quantity: 4, photos: [{}] }]);
+    expect(getStoredDefects(app)).toMatchObject([{ quantity: 4, photos: [{}] }]);
     expect(queryEditorHeading()).toBeNull();
   });
 
   it('becomes its own row on Keep separate', async () => {
-    const { pressInDialog, readStoredDefects } = await saveDuplicate();
+    const app = await saveDuplicate();
 
-    await pressInDialog('Keep separate');
+    await pressInDialog(app, 'Keep separate');
 
-    expect(await readStoredDefects()).toMatchObject([{ quantity: 3 }, { quantity: 1 }]);
+    expect(getStoredDefects(app)).toMatchObject([{ quantity: 3 }, { quantity: 1 }]);
   });
 
   it('stays in the form on Cancel', async () => {
-    const { pressInDialog, readStoredDefects } = await saveDuplicate();
+    const app = await saveDuplicate();
 
-    await pressInDialog('Cancel');
+    await pressInDialog(app, 'Cancel');
 
-    expect(await readStoredDefects()).toMatchObject([{ quantity: 3 }]);
+    expect(getStoredDefects(app)).toMatchObject([{ quantity: 3 }]);
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Chip on rim');
   });
 
@@ -178,41 +186,41 @@ describe('a duplicate', () => {
 
 describe('leaving', () => {
   it('asks nothing when the form is unchanged', async () => {
-    const { press } = await openSavedDefect({ photos: [buildPhoto()] });
+    const app = await openSavedDefect({ photos: [buildPhoto()] });
 
-    await press('Cancel');
+    await app.press('Cancel');
 
     expect(queryEditorHeading()).toBeNull();
   });
 
   it('keeps the text on Keep editing', async () => {
-    const { press, pressInDialog } = await openNewDefect();
-    await fillField('Notes', 'Carton 17');
+    const app = await openNewDefect();
+    await enterText('Notes', 'Carton 17');
 
-    await press('Cancel');
-    await pressInDialog('Keep editing');
+    await app.press('Cancel');
+    await pressInDialog(app, 'Keep editing');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Carton 17');
   });
 
   it('keeps the form and says why when the inspection has 300 defects', async () => {
     const defects = Array.from({ length: 300 }, () => buildDefect());
-    const { press, pressInDialog } = await openNewDefect({ defects });
-    await fillField('Description', 'Dent');
+    const app = await openNewDefect({ defects });
+    await enterText('Description', 'Dent');
 
-    await press('Save');
+    await saveForm(app);
     expect((await findDialog()).getByText(/holds up to 300 defects/)).toBeOnTheScreen();
-    await pressInDialog('OK');
+    await pressInDialog(app, 'OK');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Dent');
   });
 
   it('returns to the form with a notice after a kill', async () => {
-    const { relaunch } = await openNewDefect();
-    await fillField('Description', 'Dent');
+    const app = await openNewDefect();
+    await enterText('Description', 'Dent');
     await changeAppState('background');
 
-    await relaunch();
+    await app.relaunch();
 
     expect(screen.getByText('Your unsaved work is back')).toBeOnTheScreen();
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Dent');
@@ -231,21 +239,21 @@ describe('Delete defect', () => {
     ['Delete this defect and its photo?', 1],
     ['Delete this defect and its 3 photos?', 3],
   ])('asks "%s" with %d photos', async (expectedTitle, length) => {
-    const { press } = await openSavedDefect({ photos: Array.from({ length }, () => buildPhoto()) });
+    const app = await openSavedDefect({ photos: Array.from({ length }, () => buildPhoto()) });
 
-    await press('Delete defect');
+    await app.press('Delete defect');
 
     expect((await findDialog()).getByText(expectedTitle)).toBeOnTheScreen();
   });
 
   it('leaves without a second question when the form has changes', async () => {
-    const { press, pressInDialog, readStoredDefects } = await openSavedDefect();
-    await fillField('Notes', 'Carton 17');
+    const app = await openSavedDefect();
+    await enterText('Notes', 'Carton 17');
 
-    await press('Delete defect');
-    await pressInDialog('Delete');
+    await app.press('Delete defect');
+    await pressInDialog(app, 'Delete');
 
-    expect(await readStoredDefects()).toEqual([]);
+    expect(getStoredDefects(app)).toEqual([]);
     expect(queryEditorHeading()).toBeNull();
   });
 });
@@ -260,10 +268,10 @@ describe('a defect of a completed inspection', () => {
   });
 
   it('is not reopened after a kill', async () => {
-    const { relaunch } = await openSavedDefect({}, { status: 'completed' });
+    const app = await openSavedDefect({}, { status: 'completed' });
     await changeAppState('background');
 
-    await relaunch();
+    await app.relaunch();
 
     expect(screen.getByRole('button', { name: 'New inspection' })).toBeOnTheScreen();
   });
