@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
@@ -12,7 +12,7 @@ import { getQuantityHint, getQuantityWarning } from '../../domain/inspection/def
 import type { Inspection } from '../../domain/inspection/inspection';
 import { parseWholeNumber } from '../../domain/text/wholeNumber';
 import { useServices } from '../../providers/ServicesProvider';
-import { fontFamilies, MAX_FONT_SCALE, spacing } from '../../theme';
+import { fontFamilies, spacing, useFontScale } from '../../theme';
 import type { DefectControl } from './defectControl';
 
 const INPUT_WIDTH = 56;
@@ -26,7 +26,7 @@ interface QuantityFieldProps {
 
 export function QuantityField({ control, inspection, defectId }: QuantityFieldProps): ReactElement {
   const { haptics } = useServices();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const severity = useWatch({ control, name: 'severity' });
   const {
     field: { ref, value, onChange, onBlur },
