@@ -122,3 +122,30 @@ describe('changeDefectQuantity', () => {
     expect(await actions.changeDefectQuantity(inspectionId, defect.id, 1)).toBe('readOnly');
   });
 });
+
+describe('a defect with an unfinished form', () => {
+  async function launchWithUnfinishedForm() {
+    const defect = buildDefect({ quantity: 3 });
+    const store = await launchWithDefects([defect]);
+    store.actions.openDefectEditor(store.inspectionId, defect.id);
+    store.actions.setEditorValues(store.getState().editor.id, { ...FIELDS, quantity: '5' });
+    store.actions.suspendEditor();
+    return { ...store, defectId: defect.id };
+  }
+
+  it('has a quantity change applied to that form too', async () => {
+    const { actions, relaunch, inspectionId, defectId } = await launchWithUnfinishedForm();
+
+    await actions.changeDefectQuantity(inspectionId, defectId, 1);
+    await flushBackgroundWork();
+
+    expect((await relaunch()).getState().editor.form.values.quantity).toBe('6');
+  });
+
+  it('is refused as the target of a merge', async () => {
+    const { actions, inspectionId, defectId } = await launchWithUnfinishedForm();
+    actions.openDefectEditor(inspectionId);
+
+    expect(await actions.mergeDefectEditor(FIELDS, defectId)).toBe('defectHasUnfinishedForm');
+  });
+});

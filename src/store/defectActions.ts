@@ -1,5 +1,6 @@
 import { v7 as createId } from 'uuid';
 
+import type { EditorForm } from '../domain/editor/editorSnapshot';
 import {
   addDefectQuantity,
   findDefect,
@@ -8,9 +9,11 @@ import {
   type DefectInput,
 } from '../domain/inspection/defectEdits';
 import {
+  addFormQuantity,
   createBlankDefectForm,
   createDefectForm,
   type DefectFields,
+  type DefectForm,
 } from '../domain/inspection/defectForm';
 import { mergeDefect } from '../domain/inspection/defectMerge';
 import type { Inspection } from '../domain/inspection/inspection';
@@ -38,8 +41,12 @@ export interface DefectActions {
 
 type DefectEdit = (inspection: Inspection, input: DefectInput, now: string) => Inspection | Refusal;
 
+function isFormOfDefect(form: EditorForm, defectId: string | undefined): form is DefectForm {
+  return form.kind === 'defect' && form.defectId === defectId;
+}
+
 export function createDefectActions(context: StoreContext): DefectActions {
-  const { records, editorAccess, editorLifecycle } = context;
+  const { state, records, editorAccess, editorLifecycle } = context;
 
   function saveForm(fields: DefectFields, edit: DefectEdit): Promise<EditorSaveResult> {
     return editorLifecycle.saveEditor('defect', ({ inspectionId, form, photos }) =>
@@ -49,11 +56,23 @@ export function createDefectActions(context: StoreContext): DefectActions {
     );
   }
 
+  /** Keeps the defect's unfinished form in step, so that saving it later does not undo `delta`. */
+  function changeUnfinishedQuantity(defectId: string, delta: number): void {
+    for (const snapshot of state.getState().unfinishedEditors) {
+      if (!isFormOfDefect(snapshot.form, defectId)) continue;
+      const updated = { ...snapshot, form: addFormQuantity(snapshot.form, delta) };
+      state.setState(({ unfinishedEditors }) => ({
+        unfinishedEditors: unfinishedEditors.map((other) => (other === snapshot ? updated : other)),
+      }));
+      void editorAccess.writeSnapshot(snapshot.id);
+    }
+  }
+
   return {
     openDefectEditor: (inspectionId, defectId) =>
       openDraftEditor(context, {
         inspectionId,
-        isSameTarget: (form) => form.kind === 'defect' && form.defectId === defectId,
+        isSameTarget: (form) => isFormOfDefect(form, defectId),
         createContent(inspection) {
           if (defectId === undefined) return { form: createBlankDefectForm(createId()) };
           const defect = findDefect(inspection, defectId);
@@ -61,10 +80,17 @@ export function createDefectActions(context: StoreContext): DefectActions {
         },
       }),
     saveDefectEditor: (fields) => saveForm(fields, upsertDefect),
-    mergeDefectEditor: (fields, targetDefectId) =>
-      saveForm(fields, (inspection, input, now) =>
+    async mergeDefectEditor(fields, targetDefectId) {
+      // Saving the unfinished form later would delete the merged photos.
+      if (
+        state.getState().unfinishedEditors.some(({ form }) => isFormOfDefect(form, targetDefectId))
+      ) {
+        return 'defectHasUnfinishedForm';
+      }
+      return saveForm(fields, (inspection, input, now) =>
         mergeDefect(inspection, input, targetDefectId, now),
-      ),
+      );
+    },
     async deleteEditedDefect() {
       const session = editorAccess.getSession();
       if (!isEditorOfKind(session, 'defect') || session.isSaving) return 'ignored';
@@ -73,9 +99,14 @@ export function createDefectActions(context: StoreContext): DefectActions {
         removeDefect(inspection, session.form.defectId),
       );
     },
-    changeDefectQuantity: (inspectionId, defectId, delta) =>
-      records.changeDraft(inspectionId, (inspection, now) =>
+    changeDefectQuantity(inspectionId, defectId, delta) {
+      const previous = records.getInspection(inspectionId);
+      const result = records.changeDraft(inspectionId, (inspection, now) =>
         addDefectQuantity(inspection, defectId, delta, now),
-      ),
+      );
+      if (records.getInspection(inspectionId) !== previous)
+        changeUnfinishedQuantity(defectId, delta);
+      return result;
+    },
   };
 }

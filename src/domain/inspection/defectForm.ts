@@ -2,7 +2,11 @@ import * as v from 'valibot';
 
 import { idSchema } from '../schemaFields';
 import { createTextFieldSchema } from '../text/textField';
-import { createWholeNumberFieldSchema, type WholeNumberRange } from '../text/wholeNumber';
+import {
+  createWholeNumberFieldSchema,
+  parseWholeNumber,
+  type WholeNumberRange,
+} from '../text/wholeNumber';
 import type { Defect } from './defect';
 import { MAX_LONG_TEXT_LENGTH, MAX_QUANTITY, MAX_SHORT_TEXT_LENGTH } from './limits';
 import { SEVERITIES } from './severity';
@@ -55,4 +59,11 @@ export function createDefectForm({
     defectId: id,
     values: { severity, description, quantity: String(quantity), notes },
   };
+}
+
+/** Leaves a quantity that does not parse as typed. */
+export function addFormQuantity(form: DefectForm, delta: number): DefectForm {
+  const parsed = parseWholeNumber(form.values.quantity, QUANTITY_RANGE);
+  if (!parsed.ok) return form;
+  return { ...form, values: { ...form.values, quantity: String(parsed.value + delta) } };
 }

@@ -9,6 +9,8 @@ export const REFUSAL_MESSAGES = {
   defectLimit: `An inspection holds up to ${MAX_DEFECT_COUNT} defects. Add to the quantity of a saved defect instead.`,
   defectNotFound: 'This defect has been deleted.',
   quantityLimit: `A defect holds a quantity from 1 to ${MAX_QUANTITY}.`,
+  defectHasUnfinishedForm:
+    'The saved defect has unsaved changes of its own. Keep this one separate.',
   mergeLimit: 'The saved defect has no room for all of this. Save it as a separate defect.',
   checkLimit: `An inspection holds up to ${MAX_CHECK_COUNT} checks. Delete one of your own, or add to a note instead.`,
   sizeLimit: `An inspection holds up to ${formatByteCount(MAX_RECORD_BYTE_COUNT)} of text. Shorten some notes, then save again.`,
