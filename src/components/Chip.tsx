@@ -14,6 +14,7 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   accessibilityLabel?: string;
+  numberOfLines?: number;
 }
 
 export function Chip({
@@ -22,6 +23,7 @@ export function Chip({
   isSelected,
   icon,
   accessibilityLabel = label,
+  numberOfLines = 1,
 }: ChipProps): ReactElement {
   const { colors, tones } = useTheme();
   const { haptics } = useServices();
@@ -46,7 +48,12 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={16} tone={foreground} />}
-        <AppText weight="medium" tone={foreground} numberOfLines={1} style={styles.label}>
+        <AppText
+          weight="medium"
+          tone={foreground}
+          numberOfLines={numberOfLines}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

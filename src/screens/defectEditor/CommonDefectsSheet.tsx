@@ -60,6 +60,7 @@ export function CommonDefectsSheet({
                     <Chip
                       key={description}
                       label={description}
+                      numberOfLines={2}
                       onPress={() => {
                         onClose();
                         onSelect(description);
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
+    rowGap: 2,
     paddingBottom: spacing.md,
   },
 });
