@@ -49,7 +49,7 @@ export function RestoreSummary({ preview, keepBothIds }: RestoreSummaryProps): R
         <ContentCells counts={counts} />
         <Detail
           icon="shield-checkmark-outline"
-          text={`Intact backup of ${formatDate(createdAt)}, ${formatTime(createdAt)}`}
+          text={`Intact backup of ${formatDate(createdAt)}, ${formatTime(createdAt)}.`}
         />
         {settingNames !== '' && (
           <Detail icon="settings-outline" text={`Settings: ${settingNames}.`} />
