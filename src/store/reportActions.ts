@@ -2,7 +2,7 @@ import { addExport, getCurrentExport, type ReportExport } from '../domain/inspec
 import { buildReport, type ReportSource } from '../report/pdf/buildReport';
 import { throwIfCancelled, type ExportMonitor } from '../report/pdf/exportMonitor';
 import { readPhotoDataUris } from '../report/pdf/photoDataUris';
-import { PrintTimeoutError } from '../report/pdf/printPart';
+import { PrintTimeoutError } from '../report/pdf/printParts';
 import { storeReportFile } from '../report/pdf/storeReportFile';
 import { getReportContentHash } from '../report/reportContent';
 import { renderCoverHtml } from '../report/reportHtml';

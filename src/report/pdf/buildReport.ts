@@ -14,7 +14,7 @@ import { renderReportHtml } from '../reportHtml';
 import type * as AssemblePdfModule from './assemblePdf';
 import { throwIfCancelled, type ExportMonitor } from './exportMonitor';
 import { readPhotoDataUris, type ReportDependencies } from './photoDataUris';
-import { printPart } from './printPart';
+import { printParts } from './printParts';
 
 export interface ReportSource {
   inspection: Inspection;
@@ -31,7 +31,7 @@ export interface BuiltReport {
  * Evaluates pdf-lib on first use, not at launch. Metro may turn `import()` into a chunk that is
  * fetched over the network, whereas `require` stays in the bundle.
  */
-function loadAssemblePdf(): typeof AssemblePdfModule.assemblePdf {
+async function loadAssemblePdf(): Promise<typeof AssemblePdfModule.assemblePdf> {
   return (require('./assemblePdf') as typeof AssemblePdfModule).assemblePdf;
 }
 
@@ -48,16 +48,17 @@ export async function buildReport(
   const revision = getNextRevision(inspection.exports, { contentHash, missingPhotoCount });
 
   monitor.onProgress?.({ stage: 'pages' });
-  const parts: Uint8Array[] = [];
-  for (const html of renderReportHtml({ inspection, settings, revision, photoDataUris })) {
-    throwIfCancelled(monitor);
-    parts.push(await printPart(services, html, PAGE_SIZES[settings.paperSize]));
-  }
+  const documents = renderReportHtml({ inspection, settings, revision, photoDataUris });
+  // The print engine works off the JavaScript thread, which evaluates pdf-lib meanwhile.
+  const [parts, assemblePdf] = await Promise.all([
+    printParts(services, documents, PAGE_SIZES[settings.paperSize], monitor),
+    loadAssemblePdf(),
+  ]);
   throwIfCancelled(monitor);
 
   const createdAt = services.clock.getNow().toISOString();
   const isDraft = inspection.status === 'draft';
-  const { bytes, pageCount } = await loadAssemblePdf()(parts, {
+  const { bytes, pageCount } = await assemblePdf(parts, {
     title: `${inspection.reportNumber} ${inspection.title}`,
     footerText: formatFooterText(inspection.reportNumber, { ...revision, createdAt }),
     isDraft,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -7,6 +8,7 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { ExportProgress } from '../../report/pdf/exportMonitor';
 import { spacing } from '../../theme';
+import type { ProgressStore } from './useReportExport';
 
 /** The share of the bar that photos fill. The print engine reports no progress for the rest. */
 const PHOTO_STAGE_FRACTION = 0.8;
@@ -24,12 +26,15 @@ function describeProgress(progress: ExportProgress | null): { text: string; frac
 }
 
 interface ExportProgressCardProps {
-  progress: ExportProgress | null;
+  progressStore: ProgressStore;
   onCancel: () => void;
 }
 
-export function ExportProgressCard({ progress, onCancel }: ExportProgressCardProps): ReactElement {
-  const { text, fraction } = describeProgress(progress);
+export function ExportProgressCard({
+  progressStore,
+  onCancel,
+}: ExportProgressCardProps): ReactElement {
+  const { text, fraction } = describeProgress(useStore(progressStore));
   return (
     <Card>
       <View style={styles.row}>

@@ -25,7 +25,9 @@ interface ReportViewProps {
 }
 
 export function ReportView({ inspection, contentHash }: ReportViewProps): ReactElement {
-  const { state, report, regenerate, retry, cancel } = useReportExport(inspection.id);
+  const { status, progressStore, report, regenerate, retry, cancel } = useReportExport(
+    inspection.id,
+  );
   const { share, showPages } = useReportFile();
   const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * useFontScale() }];
 
@@ -33,8 +35,8 @@ export function ReportView({ inspection, contentHash }: ReportViewProps): ReactE
   const earlierExports = inspection.exports.filter(
     (reportExport) => !reportExport.isDraft && reportExport !== currentExport,
   );
-  const isBuilding = state.status === 'building';
-  const failure = isBuilding || state.status === 'ready' ? null : state.status;
+  const isBuilding = status === 'building';
+  const failure = isBuilding || status === 'ready' ? null : status;
   const readyReport = !isBuilding && report?.reportExport.id === currentExport?.id ? report : null;
   const hasPreview = isBuilding || readyReport !== null;
 
@@ -75,7 +77,7 @@ export function ReportView({ inspection, contentHash }: ReportViewProps): ReactE
       ) : (
         <ExportFailureState failure={failure ?? 'failed'} />
       )}
-      {isBuilding && <ExportProgressCard progress={state.progress} onCancel={cancel} />}
+      {isBuilding && <ExportProgressCard progressStore={progressStore} onCancel={cancel} />}
       {readyReport && (
         <FileCard
           reportExport={readyReport.reportExport}

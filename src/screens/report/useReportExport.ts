@@ -1,16 +1,18 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { useActions } from '../../providers/AppStoreProvider';
 import type { ExportProgress } from '../../report/pdf/exportMonitor';
 import type { ExportFailure, ReadyReport } from '../../store/reportActions';
 
-type ExportState =
-  | { status: 'building'; progress: ExportProgress | null }
-  | { status: 'ready' }
-  | { status: ExportFailure };
+type ExportStatus = 'building' | 'ready' | ExportFailure;
+
+export type ProgressStore = StoreApi<ExportProgress | null>;
 
 interface ReportExportControl {
-  state: ExportState;
+  status: ExportStatus;
+  /** A store of its own, so that each photo renders the progress card and not the screen. */
+  progressStore: ProgressStore;
   /** The last report that was ready. It outlasts a failed or cancelled Regenerate. */
   report: ReadyReport | null;
   /** Does nothing while an export is running. */
@@ -19,12 +21,11 @@ interface ReportExportControl {
   cancel: () => void;
 }
 
-const STARTING_STATE: ExportState = { status: 'building', progress: null };
-
 /** Exports on mount, and cancels on unmount. */
 export function useReportExport(inspectionId: string): ReportExportControl {
   const actions = useActions();
-  const [state, setState] = useState<ExportState>(STARTING_STATE);
+  const [status, setStatus] = useState<ExportStatus>('building');
+  const [progressStore] = useState(() => createStore<ExportProgress | null>(() => null));
   const [report, setReport] = useState<ReadyReport | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -34,7 +35,7 @@ export function useReportExport(inspectionId: string): ReportExportControl {
       const { signal } = controller;
       controllerRef.current = controller;
       const onProgress = (progress: ExportProgress): void => {
-        if (!signal.aborted) setState({ status: 'building', progress });
+        if (!signal.aborted) progressStore.setState(progress, true);
       };
       void actions
         .exportReport(inspectionId, { signal, onProgress, shouldRegenerate })
@@ -43,10 +44,10 @@ export function useReportExport(inspectionId: string): ReportExportControl {
           // Photo reads that outlast a failure must not report progress.
           controller.abort();
           if (result.status === 'ready') setReport(result);
-          setState({ status: result.status });
+          setStatus(result.status);
         });
     },
-    [actions, inspectionId],
+    [actions, inspectionId, progressStore],
   );
 
   useEffect(() => {
@@ -56,18 +57,20 @@ export function useReportExport(inspectionId: string): ReportExportControl {
 
   function restartExport(shouldRegenerate: boolean): void {
     if (!controllerRef.current?.signal.aborted) return;
-    setState(STARTING_STATE);
+    progressStore.setState(null, true);
+    setStatus('building');
     startExport(shouldRegenerate);
   }
 
   return {
-    state,
+    status,
+    progressStore,
     report,
     regenerate: () => restartExport(true),
     retry: () => restartExport(report !== null),
     cancel() {
       controllerRef.current?.abort();
-      setState({ status: 'cancelled' });
+      setStatus('cancelled');
     },
   };
 }

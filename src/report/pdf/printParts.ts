@@ -2,12 +2,15 @@ import type { Size } from '../../domain/photo/annotation';
 import type { Services } from '../../services/types';
 import { StorageFullError } from '../../storage/diskSpace';
 import { PAGE_MARGIN } from '../pageFormat';
+import { throwIfCancelled, type ExportMonitor } from './exportMonitor';
 
 const BASE_TIMEOUT_MS = 60_000;
 const TIMEOUT_MS_PER_MEGABYTE = 5_000;
 const END_MARKER_SEARCH_BYTE_COUNT = 64;
 
 const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
+
+type PrintServices = Pick<Services, 'printer' | 'fileSystem'>;
 
 export class PrintTimeoutError extends Error {}
 
@@ -16,7 +19,7 @@ function isCompletePdf(bytes: Uint8Array): boolean {
 }
 
 async function printToBytes(
-  { printer, fileSystem }: Pick<Services, 'printer' | 'fileSystem'>,
+  { printer, fileSystem }: PrintServices,
   html: string,
   { width, height }: Size,
 ): Promise<Uint8Array> {
@@ -33,11 +36,7 @@ async function printToBytes(
 }
 
 /** Prints one HTML document and leaves no file behind, even if the print ends after the timeout. */
-export function printPart(
-  services: Pick<Services, 'printer' | 'fileSystem'>,
-  html: string,
-  pageSize: Size,
-): Promise<Uint8Array> {
+function printPart(services: PrintServices, html: string, pageSize: Size): Promise<Uint8Array> {
   const timeoutMs = BASE_TIMEOUT_MS + Math.floor(html.length / 1e6) * TIMEOUT_MS_PER_MEGABYTE;
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
@@ -48,4 +47,19 @@ export function printPart(
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);
   });
+}
+
+/** Returns one PDF for each of `documents`, printed one at a time. */
+export async function printParts(
+  services: PrintServices,
+  documents: readonly string[],
+  pageSize: Size,
+  monitor: ExportMonitor,
+): Promise<Uint8Array[]> {
+  const parts: Uint8Array[] = [];
+  for (const html of documents) {
+    throwIfCancelled(monitor);
+    parts.push(await printPart(services, html, pageSize));
+  }
+  return parts;
 }
