@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  text: { flexGrow: 1, flexBasis: '55%' },
   font: { fontSize: 14, lineHeight: 19 },
   actions: {
     flexDirection: 'row',

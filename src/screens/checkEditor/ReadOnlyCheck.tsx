@@ -86,7 +86,7 @@ export function ReadOnlyCheck({ inspectionId, checkId }: ReadOnlyCheckProps): Re
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1 },
   readings: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   reading: {
     flexDirection: 'row',

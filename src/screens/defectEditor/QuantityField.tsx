@@ -95,7 +95,7 @@ export function QuantityField({ control, inspection, defectId }: QuantityFieldPr
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1 },
   stepper: { flexDirection: 'row', gap: spacing.sm },
   input: { paddingHorizontal: spacing.xs, textAlign: 'center', fontFamily: fontFamilies.semibold },
 });

@@ -53,5 +53,5 @@ export function ExportProgressCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  text: { flexGrow: 1, maxWidth: '100%', gap: 2 },
 });

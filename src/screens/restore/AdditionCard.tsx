@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', gap: 2 },
+  text: { flexGrow: 1, flexBasis: '55%', gap: 2 },
 });

@@ -59,5 +59,5 @@ export function StorageCard(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1 },
 });

@@ -74,5 +74,5 @@ export function EarlierFindingsCard({ earlierInspection }: EarlierFindingsCardPr
 const styles = StyleSheet.create({
   findings: { gap: spacing.sm, padding: spacing.lg },
   finding: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  description: { flexGrow: 1, flexBasis: '55%' },
 });
