@@ -22,7 +22,12 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
   useEffect(() => Keyboard.dismiss(), []);
 
   const content = (
-    <GestureHandlerRootView onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+    <GestureHandlerRootView
+      // iOS would otherwise flatten this view, and its escape handler with it.
+      collapsable={false}
+      onAccessibilityEscape={onRequestClose}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </GestureHandlerRootView>
   );
