@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, useFontScale } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+
+/** With large text, the action moves below a title that would be narrower than this. */
+const MIN_TITLE_WIDTH = 150;
 
 interface CardHeaderProps {
   title: string;
@@ -12,9 +15,10 @@ interface CardHeaderProps {
 }
 
 export function CardHeader({ title, action }: CardHeaderProps): ReactElement {
+  const flexBasis = MIN_TITLE_WIDTH * useFontScale();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="heading" style={styles.title}>
+      <AppText role="heading" variant="heading" style={[styles.title, { flexBasis }]}>
         {title}
       </AppText>
       {action && <Button {...action} variant="link" style={styles.action} />}
@@ -23,8 +27,8 @@ export function CardHeader({ title, action }: CardHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The touch target extends into the card's padding, so the line is as high as the title.
   action: { marginVertical: -11, justifyContent: 'flex-end' },
 });

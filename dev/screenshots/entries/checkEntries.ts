@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenshotEntry } from '../screenshotEntry';
-import { fillFields, openSection, pressButton, scrollToTop } from '../steps';
+import { fillFields, getButton, openSection, pressButton, scrollToTop } from '../steps';
 
 async function openMeasurement(page: Page): Promise<void> {
   await openSection(page, /^Checks/);
@@ -48,6 +48,9 @@ export const entries: ScreenshotEntry[] = [
     async steps(page) {
       await openSection(page, /^Checks/);
       await pressButton(page, /^Packing/);
+      await getButton(page, /^Photo 1/)
+        .locator('img')
+        .waitFor({ state: 'attached' });
     },
   },
   {

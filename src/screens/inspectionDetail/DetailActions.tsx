@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import type { Inspection } from '../../domain/inspection/inspection';
-import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useActions } from '../../providers/AppStoreProvider';
+import { CameraFirstButtons } from './CameraFirstButtons';
 import { AddCheckButton } from './checks/AddCheckButton';
 import type { DetailSection } from './detailSections';
 import { AddPhotosButtons } from './photos/AddPhotosButtons';
@@ -14,24 +13,12 @@ import { useCompletion } from './useCompletion';
 
 function AddDefectButtons({ inspectionId }: { inspectionId: string }): ReactElement {
   const { openDefectEditor } = useActions();
-  const { openEditor, openEditorWithCamera } = useOpenEditor();
-  const openBlankForm = (): boolean => openDefectEditor(inspectionId);
   return (
-    <>
-      <IconButton
-        icon="camera"
-        label="Add defect with photo"
-        variant="tinted"
-        onPress={() => void openEditorWithCamera(openBlankForm)}
-        style={styles.camera}
-      />
-      <Button
-        label="Add defect"
-        icon="add"
-        onPress={() => openEditor(openBlankForm)}
-        style={styles.fill}
-      />
-    </>
+    <CameraFirstButtons
+      label="Add defect"
+      cameraLabel="Add defect with photo"
+      openAction={() => openDefectEditor(inspectionId)}
+    />
   );
 }
 
@@ -77,8 +64,6 @@ export function DetailActions({ inspection, section }: DetailActionsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  camera: { width: 72 },
-  fill: { flex: 1 },
   reopen: { flexGrow: 1 },
   export: { flexGrow: 4 },
 });

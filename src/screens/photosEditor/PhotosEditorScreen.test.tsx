@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPhoto } from '../../../tests/builders/inspectionBuilders';
+import { buildInspection, buildPhoto } from '../../../tests/builders/inspectionBuilders';
+import { flushBackgroundWork, launchSeededStore } from '../../../tests/store/storeHarness';
 import {
   addPhoto,
   deletePhoto,
@@ -11,7 +12,7 @@ import {
   pressInDialog,
   saveForm,
 } from '../../../tests/support/inspectorSteps';
-import { changeAppState, flushUpdates } from '../../../tests/support/renderApp';
+import { changeAppState, flushUpdates, renderApp } from '../../../tests/support/renderApp';
 
 async function openEditor(generalPhotos) {
   const app = await openMugsSection(/^Photos/, { generalPhotos });
@@ -88,6 +89,26 @@ describe('general photos', () => {
     await app.relaunch();
 
     expect(await screen.findByLabelText('Caption for photo 1')).toHaveDisplayValue('Warehouse');
+  });
+
+  it('keeps the photo of an unfinished form when the camera is cancelled', async () => {
+    const inspection = buildInspection();
+    const store = await launchSeededStore([inspection]);
+    store.actions.openPhotosEditor(inspection.id);
+    await store.actions.pickEditorPhotos('camera');
+    await flushBackgroundWork();
+    // The newer form reopens at launch, which leaves the older one unfinished.
+    store.actions.openRemarksEditor(inspection.id);
+    await store.actions.handleBackground();
+    const app = await renderApp({ services: store.services.relaunch() });
+    await app.press('Cancel');
+    await pressInDialog(app, 'Discard');
+    await app.press(/^Photos/, 'tab');
+
+    app.device.pickerResults.push('cancel');
+    await addPhoto(app, 'Take a general photo');
+
+    expect(getPhotoFilePaths(app)).toHaveLength(1);
   });
 
   it('can be viewed but not changed on a completed inspection', async () => {

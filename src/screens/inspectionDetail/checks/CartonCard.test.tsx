@@ -113,7 +113,7 @@ describe('after a header edit', () => {
   it('gives no unit counts while the cartons cannot hold the sample', async () => {
     await openCartons(shortfall);
 
-    expect(screen.getByText('These cartons hold fewer than 20 units.')).toBeOnTheScreen();
+    expect(screen.getByText('These cartons may not hold 20 units.')).toBeOnTheScreen();
     expect(screen.queryByText(/^Take|×/)).toBeNull();
   });
 

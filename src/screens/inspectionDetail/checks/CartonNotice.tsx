@@ -44,7 +44,7 @@ export function CartonNotice({ inspection, sample }: CartonNoticeProps): ReactEl
   return (
     <Notice
       title="The plan changed"
-      message={`These cartons hold fewer than ${formatCount(lot.sampleSize, 'unit')}.`}
+      message={`These cartons may not hold ${formatCount(lot.sampleSize, 'unit')}.`}
       actions={isDraft ? [drawAction] : []}
     />
   );
