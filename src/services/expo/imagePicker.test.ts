@@ -1,8 +1,12 @@
 import * as ExpoImagePicker from 'expo-image-picker';
 
+import { fileSystem } from './fileSystem';
 import { imagePicker } from './imagePicker';
 
 jest.mock('expo-image-picker');
+jest.mock('./fileSystem', () => ({
+  fileSystem: require('../../../dev/fakes/fakeServices').createFakeServices().fileSystem,
+}));
 
 const library = jest.mocked(ExpoImagePicker);
 
@@ -11,6 +15,7 @@ function createResult(...uris: string[]): ExpoImagePicker.ImagePickerResult {
 }
 
 beforeEach(() => jest.resetAllMocks());
+afterEach(() => fileSystem.deleteDirectory(fileSystem.cacheDirectoryUri));
 
 describe.each([
   ['requestPermission', 'camera', 'requestCameraPermissionsAsync'],
@@ -56,6 +61,14 @@ describe('imagePicker.pickImages', () => {
     );
   });
 
+  it('opens the camera when the cache cannot be written', async () => {
+    jest.spyOn(fileSystem, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+    library.launchCameraAsync.mockResolvedValue(createResult('file:///a.jpg'));
+
+    expect(await imagePicker.pickImages('camera', 1)).toEqual(['file:///a.jpg']);
+    jest.restoreAllMocks();
+  });
+
   it('rejects when selectionLimit is 0', async () => {
     await expect(imagePicker.pickImages('gallery', 0)).rejects.toThrow(
       'selectionLimit must be at least 1, received 0',
@@ -94,5 +107,68 @@ describe('imagePicker.getPendingImages', () => {
     await expect(imagePicker.getPendingImages()).rejects.toThrow(
       'The pending picker result failed with ERR_READ: No file',
     );
+  });
+});
+
+describe('imagePicker.getPendingImages after a kill with the camera open', () => {
+  function writePickerFile(fileName: string, byteCount: number) {
+    const uri = `file:///container/Caches/ImagePicker/${fileName}`;
+    return fileSystem.writeBytes(uri, new Uint8Array(byteCount));
+  }
+
+  /** Resolves once the camera is open. Its result never arrives. */
+  function openCamera() {
+    return new Promise<void>((resolve) => {
+      library.launchCameraAsync.mockImplementation(() => {
+        resolve();
+        return new Promise(() => undefined);
+      });
+      void imagePicker.pickImages('camera', 1);
+    });
+  }
+
+  it('returns the new photo without those that were picked earlier', async () => {
+    await writePickerFile('earlier.jpg', 900);
+    await openCamera();
+    await writePickerFile('new.jpg', 500);
+
+    expect(await imagePicker.getPendingImages()).toEqual([
+      'file:///container/Caches/ImagePicker/new.jpg',
+    ]);
+  });
+
+  it('returns the whole photo when a partial copy exists', async () => {
+    await openCamera();
+    await writePickerFile('copy.jpg', 200);
+    await writePickerFile('whole.jpg', 500);
+
+    expect(await imagePicker.getPendingImages()).toEqual([
+      'file:///container/Caches/ImagePicker/whole.jpg',
+    ]);
+  });
+
+  it('returns no images on the second call', async () => {
+    await openCamera();
+    await writePickerFile('new.jpg', 500);
+    await imagePicker.getPendingImages();
+
+    expect(await imagePicker.getPendingImages()).toEqual([]);
+  });
+
+  it('returns no images when the camera was cancelled', async () => {
+    await openCamera();
+    await writePickerFile('new.jpg', 0);
+
+    expect(await imagePicker.getPendingImages()).toEqual([]);
+  });
+
+  it('returns no images when the camera returned its photo before the kill', async () => {
+    library.launchCameraAsync.mockImplementation(async () => {
+      await writePickerFile('new.jpg', 500);
+      return createResult('file:///container/Caches/ImagePicker/new.jpg');
+    });
+    await imagePicker.pickImages('camera', 1);
+
+    expect(await imagePicker.getPendingImages()).toEqual([]);
   });
 });

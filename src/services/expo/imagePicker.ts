@@ -11,6 +11,7 @@ import {
 } from 'expo-image-picker';
 
 import type { ImagePicker } from '../types';
+import { recoverCameraImage, runWithCameraRecovery } from './cameraRecovery';
 
 // Quality 1 copies the original file, so the image processor's encoding is the only lossy step.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -41,7 +42,7 @@ export const imagePicker: ImagePicker = {
       throw new RangeError(`selectionLimit must be at least 1, received ${selectionLimit}`);
     }
     const result = await (source === 'camera'
-      ? launchCameraAsync(PICKER_OPTIONS)
+      ? runWithCameraRecovery(() => launchCameraAsync(PICKER_OPTIONS))
       : launchImageLibraryAsync({
           ...PICKER_OPTIONS,
           allowsMultipleSelection: selectionLimit > 1,
@@ -52,6 +53,8 @@ export const imagePicker: ImagePicker = {
   },
 
   async getPendingImages() {
+    const cameraImageUri = await recoverCameraImage();
+    if (cameraImageUri) return [cameraImageUri];
     const result = await getPendingResultAsync();
     if (!result) return [];
     if ('code' in result) {
