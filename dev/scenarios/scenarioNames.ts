@@ -16,6 +16,7 @@ export const SCENARIO_DESCRIPTIONS = {
   'store-unreadable': 'Every read of the records fails',
   'store-pending': 'Reading the records never finishes',
   'screen-crash': 'The demo, in which opening the date picker crashes the screen',
+  'photos-missing': 'The demo without its photo files',
   'recovered-photos': 'Photos found beside an empty store',
   'sharing-unavailable': 'The demo on a device that cannot share',
   'print-failure': 'The demo with a printer that fails',

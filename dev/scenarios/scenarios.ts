@@ -110,6 +110,7 @@ export const SCENARIOS: Record<ScenarioName, Scenario> = {
   'store-unreadable': { seed: seedDraftDemo, fault: rejectRecordReads },
   'store-pending': { seed: seedDraftDemo, fault: suspendRecordReads },
   'screen-crash': { seed: seedDraftDemo, fault: crashDatePicker },
+  'photos-missing': { seed: (services) => seedDemo(services, 'draft', () => Promise.resolve()) },
   'recovered-photos': {
     seed: (services) =>
       seedSampleFiles(

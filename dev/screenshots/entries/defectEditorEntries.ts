@@ -45,6 +45,7 @@ export const entries: ScreenshotEntry[] = [
   { name: 'defect-new', scenario: 'demo', steps: openCameraFirst },
   { name: 'defect-saved', scenario: 'demo', steps: openSavedDefect },
   { name: 'defect-read-only', scenario: 'demo-completed', steps: openSavedDefect },
+  { name: 'defect-photo-missing', scenario: 'photos-missing', steps: openSavedDefect },
   { name: 'defect-long-text', scenario: 'long-text', steps: openFirstDefect },
   {
     name: 'defect-typing',
@@ -160,6 +161,15 @@ export const entries: ScreenshotEntry[] = [
     },
   })),
   { name: 'photo-viewer', scenario: 'demo', steps: openViewer },
+  {
+    name: 'photo-viewer-missing',
+    scenario: 'photos-missing',
+    async steps(page) {
+      await openSavedDefect(page);
+      await pressButton(page, /^Photo 1/);
+      await page.getByRole('img', { name: 'Photo missing' }).waitFor();
+    },
+  },
   { name: 'photo-viewer-read-only', scenario: 'demo-completed', steps: openViewer },
   {
     name: 'photo-viewer-mark-up',

@@ -9,7 +9,7 @@ export interface ProductType {
   descriptions: readonly string[];
 }
 
-export const ANY_PRODUCT: ProductType = {
+const ANY_PRODUCT: ProductType = {
   name: 'Any product',
   descriptions: [
     'Scratch',

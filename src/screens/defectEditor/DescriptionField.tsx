@@ -12,7 +12,7 @@ import {
   suggestDescriptions,
   type DescriptionIndex,
 } from '../../domain/suggestions/descriptionSuggestions';
-import { radius, sizes, spacing } from '../../theme';
+import { radius, sizes } from '../../theme';
 import { CommonDefectsSheet } from './CommonDefectsSheet';
 import type { DefectControl } from './defectControl';
 
