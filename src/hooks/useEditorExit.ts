@@ -10,11 +10,13 @@ import { findInspection } from '../store/appState';
 import type { EditorSaveResult } from '../store/editor/editorLifecycle';
 import { countNewPhotos, isEditorDirty, type EditorSession } from '../store/editor/editorSession';
 
+type SaveAction = () => Promise<EditorSaveResult>;
+
 interface EditorExit {
   /** Leaves the screen, after a confirmation if the form has changes. */
   cancel: () => void;
-  /** Leaves the screen if `saveResult` closed the editor, and explains a refusal. */
-  finishSave: (saveResult: Promise<EditorSaveResult>, leaveScreen?: () => void) => Promise<void>;
+  /** Leaves the screen if `saveAction` closes the editor, and explains a refusal. */
+  finishSave: (saveAction: SaveAction, leaveScreen?: () => void) => Promise<void>;
 }
 
 function getDiscardMessage(photoCount: number): string {
@@ -64,10 +66,28 @@ export function useEditorExit(session: EditorSession): EditorExit {
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  async function saveWithConfirmation(saveAction: SaveAction): Promise<EditorSaveResult> {
+    const result = await saveAction();
+    if (result !== 'photoFailed') return result;
+
+    const failedCount = state.getState().editor?.failedImages.length ?? 0;
+    haptics.playEffect('warning');
+    const isConfirmed = await dialog.confirm({
+      title: `Save without ${formatCount(failedCount, 'photo')}?`,
+      message: 'What could not be added is lost when you save. Keep editing to retry.',
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return result;
+    actions.discardFailedImages();
+    return saveAction();
+  }
+
   return {
     cancel: goBack,
-    async finishSave(saveResult, leaveScreen = goBack) {
-      const result = await saveResult;
+    async finishSave(saveAction, leaveScreen = goBack) {
+      const result = await saveWithConfirmation(saveAction);
       if (isRefusal(result)) {
         haptics.playEffect('warning');
         await dialog.showMessage({ title: 'Not saved', message: REFUSAL_MESSAGES[result] });

@@ -60,11 +60,8 @@ export function createDefectActions(context: StoreContext): DefectActions {
   function changeUnfinishedQuantity(defectId: string, delta: number): void {
     for (const snapshot of state.getState().unfinishedEditors) {
       if (!isFormOfDefect(snapshot.form, defectId)) continue;
-      const updated = { ...snapshot, form: addFormQuantity(snapshot.form, delta) };
-      state.setState(({ unfinishedEditors }) => ({
-        unfinishedEditors: unfinishedEditors.map((other) => (other === snapshot ? updated : other)),
-      }));
-      void editorAccess.writeSnapshot(snapshot.id);
+      const form = addFormQuantity(snapshot.form, delta);
+      editorAccess.replaceUnfinishedEditor({ ...snapshot, form });
     }
   }
 

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeImage } from '../../../dev/fakes/fakeImage';
 import { buildDefect, buildPhoto } from '../../../tests/builders/inspectionBuilders';
-import { addPhoto, CHIP_ROW, openMugs } from '../../../tests/support/inspectorSteps';
+import {
+  addPhoto,
+  CHIP_ROW,
+  getStoredDefects,
+  openMugs,
+  pressInDialog,
+  saveForm,
+} from '../../../tests/support/inspectorSteps';
 import { changeAppState, flushUpdates } from '../../../tests/support/renderApp';
 
 async function openStrip(photoCount = 0) {
@@ -100,5 +107,37 @@ describe('PhotoStrip', () => {
     await addPhoto(app);
 
     expect(screen.getByText('1 photo is still not added')).toBeOnTheScreen();
+  });
+});
+
+describe('Save with a photo that was not added', () => {
+  async function saveWithFailedPhoto() {
+    const app = await openStrip();
+    await app.press('Minor', 'radio');
+    app.device.truncatesImages = true;
+    await addPhoto(app);
+    await saveForm(app);
+    return app;
+  }
+
+  it('keeps the defect without the photo after a confirmation', async () => {
+    const app = await saveWithFailedPhoto();
+    expect(screen.getByText('Save without 1 photo?')).toBeOnTheScreen();
+
+    await pressInDialog(app, 'Save anyway');
+
+    expect(getStoredDefects(app)).toMatchObject([{ severity: 'minor', photos: [] }]);
+    expect([...app.device.files.keys()]).toEqual([]);
+  });
+
+  it('can still retry the photo after Keep editing', async () => {
+    const app = await saveWithFailedPhoto();
+
+    await pressInDialog(app, 'Keep editing');
+    app.device.truncatesImages = false;
+    await app.press('Retry');
+    await saveForm(app);
+
+    expect(getStoredDefects(app)).toMatchObject([{ photos: [{}] }]);
   });
 });

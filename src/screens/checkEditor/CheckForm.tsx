@@ -41,14 +41,14 @@ export function CheckForm(): ReactElement {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await finishSave(deleteEditedCheck());
+    if (isConfirmed) await finishSave(() => deleteEditedCheck());
   }
 
   return (
     <FormScreen
       title={isStandard ? values.name : customTitle}
       onCancel={cancel}
-      onSave={handleSubmit((fields) => finishSave(saveCheckEditor(fields)))}
+      onSave={handleSubmit((fields) => finishSave(() => saveCheckEditor(fields)))}
     >
       <RecoveredFormNotice session={session} />
       <Card>

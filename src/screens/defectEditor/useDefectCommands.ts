@@ -63,7 +63,7 @@ export function useDefectCommands(
     const duplicates = findDuplicateDefects(inspection, { ...fields, id: form.defectId });
     const target = duplicates.find((defect) => !getExceededMergeLimit(defect, source));
     const duplicate = target ?? duplicates[0];
-    if (!duplicate) return finishSave(actions.saveDefectEditor(fields));
+    if (!duplicate) return finishSave(() => actions.saveDefectEditor(fields));
 
     const separateAction = { value: 'separate', label: 'Keep separate' } as const;
     const choice = await dialog.choose({
@@ -71,8 +71,8 @@ export function useDefectCommands(
       message: describeMerge(duplicate, source),
       actions: target ? [{ value: 'merge', label: 'Add to it' }, separateAction] : [separateAction],
     });
-    if (choice === 'merge') await finishSave(actions.mergeDefectEditor(fields, duplicate.id));
-    if (choice === 'separate') await finishSave(actions.saveDefectEditor(fields));
+    if (choice === 'merge') await finishSave(() => actions.mergeDefectEditor(fields, duplicate.id));
+    if (choice === 'separate') await finishSave(() => actions.saveDefectEditor(fields));
   }
 
   async function deleteDefect(savedDefect: Defect): Promise<void> {
@@ -88,7 +88,7 @@ export function useDefectCommands(
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await finishSave(actions.deleteEditedDefect());
+    if (isConfirmed) await finishSave(() => actions.deleteEditedDefect());
   }
 
   return { cancel, saveDefect, deleteDefect };

@@ -66,7 +66,7 @@ export function InspectionEditorScreen({
   async function saveHeader(header: InspectionHeader): Promise<void> {
     if (!(await confirmVerdictChange(header))) return;
     await finishSave(
-      actions.saveInspectionEditor(header),
+      () => actions.saveInspectionEditor(header),
       origin === 'existing' ? undefined : showNewInspection,
     );
   }

@@ -36,7 +36,7 @@ export function PhotosEditorScreen(): ReactElement {
 
   async function savePhotos(): Promise<void> {
     if (photos.some(({ caption }) => getCaptionError(caption))) return;
-    await finishSave(savePhotosEditor());
+    await finishSave(() => savePhotosEditor());
   }
 
   return (

@@ -21,7 +21,7 @@ export function RemarksEditorScreen(): ReactElement {
     <FormScreen
       title="Remarks"
       onCancel={cancel}
-      onSave={handleSubmit(({ remarks }) => finishSave(saveRemarksEditor(remarks)))}
+      onSave={handleSubmit(({ remarks }) => finishSave(() => saveRemarksEditor(remarks)))}
     >
       <RecoveredFormNotice session={session} />
       <Card>

@@ -34,7 +34,7 @@ export function SignOffForm(): ReactElement {
         confirmLabel: 'Complete',
         cancelLabel: 'Go back',
       }));
-    if (isConfirmed) await finishSave(saveSignOffEditor(values));
+    if (isConfirmed) await finishSave(() => saveSignOffEditor(values));
   }
 
   return (

@@ -14,6 +14,8 @@ export interface EditorAccess {
   getSession(editorId?: string): EditorSession | null;
   /** Does nothing if the editor has closed. */
   updateSession(editorId: string, update: (session: EditorSession) => Partial<EditorSession>): void;
+  /** Replaces the unfinished editor that has the id of `snapshot`, and writes it. */
+  replaceUnfinishedEditor(snapshot: EditorSnapshot): void;
   /** Writes the snapshot of an open or unfinished editor. Resolves to false on failure. */
   writeSnapshot(editorId: string): Promise<boolean>;
   scheduleSnapshot(editorId: string): void;
@@ -75,6 +77,14 @@ export function createEditorAccess({
     updateSession(editorId, update) {
       const session = getSession(editorId);
       if (session) state.setState({ editor: { ...session, ...update(session) } });
+    },
+    replaceUnfinishedEditor(snapshot) {
+      state.setState(({ unfinishedEditors }) => ({
+        unfinishedEditors: unfinishedEditors.map((other) =>
+          other.id === snapshot.id ? snapshot : other,
+        ),
+      }));
+      void writeSnapshot(snapshot.id);
     },
     writeSnapshot,
     scheduleSnapshot(editorId) {

@@ -14,6 +14,7 @@ export interface EditorActions extends Omit<EditorLifecycle, 'openEditor' | 'sav
   /** Resolves when the picker closes; the images are imported in the background. */
   pickEditorPhotos(source: PhotoSource): Promise<PickResult>;
   retryFailedImages(): void;
+  discardFailedImages(): void;
   /** Persists the open form first: changing a permission can kill the app. */
   openAppSettings(): Promise<void>;
   /** Clears a permission message once the user has granted that permission in Settings. */
@@ -31,10 +32,14 @@ export function createEditorActions(context: StoreContext): EditorActions {
   const { getSession, updateSession, writeSnapshot, scheduleSnapshot } = editorAccess;
   const { resumeEditor, discardEditor, suspendEditor, discardUnfinishedEditor } = editorLifecycle;
 
-  async function pickImages(source: PhotoSource, limit: number): Promise<string[] | PhotoProblem> {
+  async function pickImages(
+    editorId: string,
+    source: PhotoSource,
+    limit: number,
+  ): Promise<string[] | PhotoProblem> {
     try {
       if (!(await imagePicker.requestPermission(source))) return DENIED_PROBLEMS[source];
-      return await imagePicker.pickImages(source, limit);
+      return getSession(editorId) ? await imagePicker.pickImages(source, limit) : [];
     } catch {
       return 'pickerFailed';
     }
@@ -64,7 +69,7 @@ export function createEditorActions(context: StoreContext): EditorActions {
 
       updateSession(session.id, () => ({ openPicker: source }));
       await writeSnapshot(session.id);
-      const result = await pickImages(source, slotCount);
+      const result = await pickImages(session.id, source, slotCount);
       updateSession(session.id, () => ({ openPicker: null }));
 
       if (typeof result === 'string') {
@@ -85,6 +90,12 @@ export function createEditorActions(context: StoreContext): EditorActions {
       const slotCount = getFreePhotoSlotCount(session);
       updateSession(session.id, () => ({ failedImages: session.failedImages.slice(slotCount) }));
       photoImports.startImports(session.id, session.failedImages.slice(0, slotCount));
+    },
+    discardFailedImages() {
+      const session = getSession();
+      if (!session) return;
+      updateSession(session.id, () => ({ failedImages: [], photoProblem: null }));
+      photoImports.deleteImages(session.failedImages);
     },
     async openAppSettings() {
       const session = getSession();

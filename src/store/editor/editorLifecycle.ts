@@ -17,6 +17,7 @@ import type { EditorAccess } from './editorAccess';
 import {
   createEditorSession,
   getEditorSnapshot,
+  hasSameValues,
   isEditorDirty,
   type EditorSession,
 } from './editorSession';
@@ -29,7 +30,7 @@ export type EditorSessionOf<Kind extends EditorKind> = EditorSession<
 
 /**
  * The editor closes only on 'saved' and 'unwritten'. 'ignored' is a repeated tap; 'photoFailed'
- * means that a photo failed to import after Save was tapped, and the form now shows why.
+ * means that the form has `failedImages`, which the user must retry or discard first.
  */
 export type EditorSaveResult = ChangeResult | 'ignored' | 'photoFailed';
 
@@ -124,6 +125,7 @@ export function createEditorLifecycle({
       return true;
     },
     resumeEditor(editorId) {
+      if (getSession()?.openPicker) return false;
       const snapshot = findUnfinishedEditor(editorId);
       if (!snapshot || !canResumeEditor(snapshot, records.getInspection(snapshot.inspectionId))) {
         return false;
@@ -140,12 +142,14 @@ export function createEditorLifecycle({
       const tappedSession = getSession();
       if (!tappedSession || tappedSession.isSaving) return 'ignored';
       updateSession(tappedSession.id, () => ({ isSaving: true }));
-      await photoImports.waitForImports();
+      await photoImports.waitForImports(tappedSession.id);
       updateSession(tappedSession.id, () => ({ isSaving: false }));
 
       const session = getSession(tappedSession.id);
       if (!isEditorOfKind(session, kind)) return 'ignored';
-      if (session.failedImages.length > tappedSession.failedImages.length) return 'photoFailed';
+      // `getEdited` holds the values as they were validated when Save was tapped.
+      if (!hasSameValues(session.form, tappedSession.form)) return 'changedWhileSaving';
+      if (session.failedImages.length > 0) return 'photoFailed';
       const edited = getEdited(session);
       if (isRefusal(edited)) return edited;
       return isWithinSizeLimit(edited) ? storeAndClose(session, edited) : 'sizeLimit';

@@ -23,7 +23,7 @@ export interface EditorSession<Form extends EditorForm = EditorForm> extends Edi
   initialContent: Pick<EditorSnapshot, 'form' | 'photos'> | null;
   /** Every photo file that the form has held, including those removed from it since. */
   heldFilePaths: readonly string[];
-  /** Images that could not be stored. They are kept until the form closes, for a retry. */
+  /** Images that could not be stored or did not fit. They are kept until the form closes, for a retry. */
   failedImages: readonly PickedImage[];
   photoProblem: PhotoProblem | null;
   isSaving: boolean;
@@ -64,9 +64,14 @@ export function isEditorRecovered(session: EditorSession): boolean {
 export function isEditorDirty(session: EditorSession): boolean {
   return (
     session.initialContent === null ||
+    session.openPicker !== null ||
     session.pendingImages.length + session.failedImages.length > 0 ||
     serializeContent(session) !== serializeContent(session.initialContent)
   );
+}
+
+export function hasSameValues(first: EditorForm, second: EditorForm): boolean {
+  return stringifyWithSortedKeys(first.values) === stringifyWithSortedKeys(second.values);
 }
 
 export function getFreePhotoSlotCount({ form, photos, pendingImages }: EditorSession): number {

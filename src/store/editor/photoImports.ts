@@ -5,14 +5,17 @@ import type { PhotoFiles } from '../../storage/photoFiles';
 import { createSerialQueue } from '../../storage/serialQueue';
 import type { AppStateStore } from '../appState';
 import type { RecordWriter } from '../recordWriter';
+import { waitUntil } from '../waitUntil';
 import type { EditorAccess } from './editorAccess';
 import { getFreePhotoSlotCount, type EditorSession } from './editorSession';
 
 /** Turns the open editor's picked images into stored photos, in the background. */
 export interface PhotoImports {
-  /** Imports as many of `images` as the form has room for. */
+  /** Imports as many of `images` as the form has room for, and keeps the others for a retry. */
   startImports(editorId: string, images: readonly PickedImage[]): void;
-  waitForImports(): Promise<void>;
+  /** Also waits for an open picker, which can take seconds to deliver after it has left the screen. */
+  waitForImports(editorId: string): Promise<void>;
+  deleteImages(images: readonly PickedImage[]): void;
 }
 
 interface Dependencies {
@@ -59,8 +62,8 @@ export function createPhotoImports({
         heldFilePaths: [...session.heldFilePaths, photo.filePath],
         pendingImages: getOtherImages(session),
       }));
-      await writeSnapshot(id);
-      await deletePickedImage(image);
+      // After a failed write, the stored snapshot still lists the picked copy.
+      if (await writeSnapshot(id)) await deletePickedImage(image);
     } catch (error) {
       const isFull = await isCausedByFullDisk(fileSystem, error);
       updateSession(id, (session) => ({
@@ -72,22 +75,39 @@ export function createPhotoImports({
     state.setState({ isLowOnSpace: await isLowOnSpace(fileSystem) });
   }
 
+  function deleteImages(images: readonly PickedImage[]): void {
+    for (const image of images) void deletePickedImage(image);
+  }
+
+  /** An unfinished form imports `images` when it is resumed. A discarded one has no use for them. */
+  function addToClosedEditor(editorId: string, images: readonly PickedImage[]): void {
+    const { unfinishedEditors } = state.getState();
+    const snapshot = unfinishedEditors.find(({ id }) => id === editorId);
+    if (!snapshot) return deleteImages(images);
+    const pendingImages = [...snapshot.pendingImages, ...images];
+    editorAccess.replaceUnfinishedEditor({ ...snapshot, pendingImages, openPicker: null });
+  }
+
   return {
     startImports(editorId, images) {
       const session = getSession(editorId);
-      if (!session) return;
+      if (!session) return addToClosedEditor(editorId, images);
       const slotCount = getFreePhotoSlotCount(session);
       const acceptedImages = images.slice(0, slotCount);
       const excessImages = images.slice(slotCount);
 
-      updateSession(editorId, ({ pendingImages }) => ({
+      updateSession(editorId, ({ pendingImages, failedImages }) => ({
         pendingImages: [...pendingImages, ...acceptedImages],
+        failedImages: [...failedImages, ...excessImages],
         photoProblem: excessImages.length > 0 ? 'limitExceeded' : null,
       }));
       void writeSnapshot(editorId);
       for (const image of acceptedImages) void runInOrder(() => importImage(session, image));
-      for (const image of excessImages) void deletePickedImage(image);
     },
-    waitForImports: () => runInOrder(() => Promise.resolve()),
+    async waitForImports(editorId) {
+      await waitUntil(state, ({ editor }) => editor?.id !== editorId || !editor.openPicker);
+      await runInOrder(() => Promise.resolve());
+    },
+    deleteImages,
   };
 }
