@@ -62,7 +62,11 @@ export function PhotoPage({
   return (
     <Animated.View aria-hidden={!isCurrent} style={[styles.page, pageStyle]}>
       {uri === undefined ? (
-        <ActivityIndicator aria-label="Loading photo" color={colors.textSecondary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading photo"
+          color={colors.textSecondary}
+        />
       ) : (
         <Animated.View
           accessible

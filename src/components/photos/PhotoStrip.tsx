@@ -85,7 +85,11 @@ export function PhotoStrip({ session }: { session: EditorSession }): ReactElemen
               key={uri}
               style={[styles.rowTile, styles.pendingTile, { backgroundColor: colors.fill }]}
             >
-              <ActivityIndicator aria-label="Adding photo" color={colors.textSecondary} />
+              <ActivityIndicator
+                accessible
+                accessibilityLabel="Adding photo"
+                color={colors.textSecondary}
+              />
             </View>
           ))}
         </ScrollView>

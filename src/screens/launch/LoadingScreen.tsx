@@ -15,7 +15,7 @@ export function LoadingScreen(): ReactElement {
         title="Lotmark"
         message="Opening your inspections…"
       >
-        <ActivityIndicator aria-label="Loading" color={tones.primary.color} />
+        <ActivityIndicator accessible accessibilityLabel="Loading" color={tones.primary.color} />
       </EmptyState>
     </LaunchLayout>
   );

@@ -53,7 +53,11 @@ export function CsvRows(): ReactElement {
             onPress={() => runJob(() => shareCsv(name))}
             trailing={
               busyTableName === name ? (
-                <ActivityIndicator aria-label="Exporting" color={tones.primary.color} />
+                <ActivityIndicator
+                  accessible
+                  accessibilityLabel="Exporting"
+                  color={tones.primary.color}
+                />
               ) : (
                 <Icon name="share-outline" size={18} tone="secondary" />
               )
