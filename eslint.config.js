@@ -150,6 +150,12 @@ module.exports = defineConfig(
           selector: 'BinaryExpression[left.object.name="Platform"][right.value="web"]',
           message: 'src/ targets phones. The preview passes its own Services.',
         },
+        {
+          selector:
+            'ObjectExpression:has(Property[key.name="flexWrap"]) Property[key.name="flexGrow"] ~ Property[key.name="flexShrink"][value.value>0]',
+          message:
+            'Omit flexShrink in a wrapping row: Yoga sets flexBasis to 0 for an only flexible child that grows and shrinks, so the row never wraps on a phone.',
+        },
       ],
     },
   },

@@ -28,7 +28,7 @@ export function CardHeader({ title, action }: CardHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1 },
   // The touch target extends into the card's padding, so the line is as high as the title.
   action: { marginVertical: -11, justifyContent: 'flex-end' },
 });

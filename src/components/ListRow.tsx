@@ -92,6 +92,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   // The trailing element moves below the text if it would take more than half of the row.
-  // No flexShrink: Yoga would then ignore the flexBasis and never wrap the row.
   text: { flexGrow: 1, flexBasis: '50%', gap: 2 },
 });

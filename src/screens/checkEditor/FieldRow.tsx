@@ -21,5 +21,5 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexShrink: 1 },
+  field: { flexGrow: 1 },
 });

@@ -11,8 +11,11 @@ import type { Logo } from '../../domain/settings/settings';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
 import { useToast } from '../../providers/ToastProvider';
 import type { LogoProblem } from '../../store/logoActions';
-import { lightTheme, radius, spacing, useTheme } from '../../theme';
+import { lightTheme, radius, spacing, useFontScale, useTheme } from '../../theme';
 import { useLogoPicker } from './useLogoPicker';
+
+/** At the default text size. Without a basis, Yoga gives a view with a growing child a whole line. */
+const BUTTONS_WIDTH = 128;
 
 const PROBLEM_TEXTS: Record<LogoProblem, { title: string; message?: string }> = {
   libraryDenied: { title: 'Photo library access is off' },
@@ -49,6 +52,7 @@ export function LogoField(): ReactElement {
   const { updateSettings, openAppSettings } = useActions();
   const { showToast } = useToast();
   const logo = useAppState((state) => state.settings.logo);
+  const fontScale = useFontScale();
   const { isPicking, problem, openPicker } = useLogoPicker();
   const settingsAction = { label: 'Open Settings', onPress: () => void openAppSettings() };
 
@@ -64,7 +68,7 @@ export function LogoField(): ReactElement {
     <Field label="Logo">
       <View style={styles.row}>
         {logo && <LogoPreview logo={logo} />}
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, { flexBasis: BUTTONS_WIDTH * fontScale }]}>
           <Button
             label={logo ? 'Change' : 'Add logo'}
             accessibilityLabel={logo ? 'Change logo' : 'Add logo'}
@@ -100,6 +104,12 @@ const styles = StyleSheet.create({
     backgroundColor: lightTheme.colors.surface,
   },
   image: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  buttons: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   pickButton: { flexGrow: 1 },
 });
