@@ -1,6 +1,7 @@
 import { REPORT_DIRECTORY } from '../domain/inspection/reportExport';
 import { PHOTO_DIRECTORY } from '../domain/photo/photo';
 import type { FileSystem } from '../services/types';
+import { clearFailedWriteFlag, hasFailedWriteFlag } from './failedWriteFlag';
 import type { ManagedFiles } from './managedFiles';
 import { moveToRecoveredFiles } from './recoveredFiles';
 import type { Repository } from './repository';
@@ -16,8 +17,8 @@ interface SweepRequest {
 
 /**
  * Removes the photo and report files that nothing references. Call it only if every stored record
- * and snapshot has loaded. Without the marker the store may have been lost, so the files are moved
- * to the recovery directory instead of deleted.
+ * and snapshot has loaded. Without the marker the store may have been lost, and after a failed
+ * write a record may have been, so the files are then moved to the recovery directory instead.
  */
 export async function sweepOrphanedFiles({
   fileSystem,
@@ -26,14 +27,16 @@ export async function sweepOrphanedFiles({
   referencedFilePaths,
   hasMarker,
 }: SweepRequest): Promise<void> {
+  const hadFailedWrite = await hasFailedWriteFlag(fileSystem);
   for (const directory of [PHOTO_DIRECTORY, REPORT_DIRECTORY]) {
     for (const fileName of await fileSystem.listFileNames(managedFiles.getUri(directory))) {
       const filePath = directory + fileName;
       if (referencedFilePaths.has(filePath) || managedFiles.isCreatedSinceLaunch(filePath))
         continue;
-      if (!hasMarker) await moveToRecoveredFiles(fileSystem, filePath);
+      if (!hasMarker || hadFailedWrite) await moveToRecoveredFiles(fileSystem, filePath);
       await managedFiles.deleteFile(filePath);
     }
   }
+  if (hadFailedWrite) await clearFailedWriteFlag(fileSystem);
   if (!hasMarker) await repository.writeMarker();
 }

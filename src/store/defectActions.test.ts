@@ -1,5 +1,9 @@
 import { buildDefect, buildInspection, buildPhoto } from '../../tests/builders/inspectionBuilders';
-import { flushBackgroundWork, launchSeededStore } from '../../tests/store/storeHarness';
+import {
+  flushBackgroundWork,
+  launchSeededStore,
+  getPhotoFilePaths,
+} from '../../tests/store/storeHarness';
 
 const FIELDS = { severity: 'major', description: 'Chip on rim', quantity: 1, notes: '' };
 
@@ -99,7 +103,7 @@ describe('deleteEditedDefect', () => {
     await actions.deleteEditedDefect();
     await flushBackgroundWork();
 
-    expect(device.listFilePaths()).toEqual([photo.filePath]);
+    expect(getPhotoFilePaths({ device })).toEqual([photo.filePath]);
   });
 });
 

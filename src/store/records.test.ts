@@ -1,5 +1,9 @@
 import { buildDefect, buildInspection, buildPhoto } from '../../tests/builders/inspectionBuilders';
-import { flushBackgroundWork, launchSeededStore } from '../../tests/store/storeHarness';
+import {
+  flushBackgroundWork,
+  launchSeededStore,
+  getPhotoFilePaths,
+} from '../../tests/store/storeHarness';
 
 describe('completing and reopening', () => {
   it('refuses to complete an inspection with an unclassified defect', async () => {
@@ -55,7 +59,7 @@ describe('deleting an inspection', () => {
     await actions.deleteInspection(inspection.id);
     await flushBackgroundWork();
 
-    expect(device.listFilePaths()).toEqual([photo.filePath]);
+    expect(getPhotoFilePaths({ device })).toEqual([photo.filePath]);
   });
 
   it('deletes the files when the failed write is retried', async () => {
@@ -68,7 +72,7 @@ describe('deleting an inspection', () => {
     await actions.retryFailedWrites();
     await flushBackgroundWork();
 
-    expect(device.listFilePaths()).toEqual([]);
+    expect(getPhotoFilePaths({ device })).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../services/types';
+import { setFailedWriteFlag } from '../storage/failedWriteFlag';
 import { createManagedFiles, type ManagedFiles } from '../storage/managedFiles';
 import { createPhotoFiles, type PhotoFiles } from '../storage/photoFiles';
 import { createRepository, type Repository } from '../storage/repository';
@@ -33,7 +34,11 @@ export function createStoreContext(services: Services): StoreContext {
   const repository = createRepository(services.keyValueStorage);
   const managedFiles = createManagedFiles(fileSystem);
   const photoFiles = createPhotoFiles(services, managedFiles);
-  const writeQueue = createWriteQueue((hasFailedWrites) => state.setState({ hasFailedWrites }));
+  const writeQueue = createWriteQueue((hasFailedWrites) => {
+    state.setState({ hasFailedWrites });
+    // If this fails too, the next failed write repeats it.
+    if (hasFailedWrites) setFailedWriteFlag(fileSystem).catch(() => undefined);
+  });
   const base = { state, repository, managedFiles, photoFiles, writeQueue };
 
   const recordWriter = createRecordWriter(base);

@@ -40,3 +40,7 @@ export async function launchStore(services) {
 export async function launchSeededStore(inspections = []) {
   return launchStore(await createSeededServices(inspections));
 }
+
+export function getPhotoFilePaths({ device }) {
+  return device.listFilePaths().filter((filePath) => filePath.startsWith('photos/'));
+}

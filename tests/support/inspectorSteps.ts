@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildInspection } from '../builders/inspectionBuilders';
 import { findDialog, flushUpdates, renderApp } from './renderApp';
 
+export { getPhotoFilePaths } from '../store/storeHarness';
+
 export const MUGS_CARD = /^Stoneware mugs/;
 export const CHIP_ROW = /^Chip on rim, /;
 
@@ -64,10 +66,6 @@ export function getStoredInspections({ device }) {
 
 export function getStoredDefects(app) {
   return getStoredInspections(app).flatMap(({ defects }) => defects);
-}
-
-export function getPhotoFilePaths({ device }) {
-  return device.listFilePaths().filter((filePath) => filePath.startsWith('photos/'));
 }
 
 export async function openMugsSection(name, overrides = {}) {
