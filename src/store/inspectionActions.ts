@@ -1,5 +1,6 @@
 import { v7 as createId } from 'uuid';
 
+import { findCompletionBlocker } from '../domain/editor/editorSnapshot';
 import type { InspectionHeader } from '../domain/inspection/inspection';
 import {
   completeInspection,
@@ -40,7 +41,9 @@ export function createInspectionActions(context: StoreContext): InspectionAction
       }),
     completeInspection: (inspectionId) =>
       records.changeDraft(inspectionId, (inspection, now) =>
-        completeInspection(inspection, null, now),
+        findCompletionBlocker(state.getState().unfinishedEditors, inspectionId)
+          ? 'unfinishedForm'
+          : completeInspection(inspection, null, now),
       ),
     reopenInspection: (inspectionId) => records.changeInspection(inspectionId, reopenInspection),
     deleteInspection(inspectionId) {

@@ -1,4 +1,4 @@
-import { canResumeEditor } from '../domain/editor/editorSnapshot';
+import { canResumeEditor, findCompletionBlocker } from '../domain/editor/editorSnapshot';
 import { completeInspection } from '../domain/inspection/inspectionEdits';
 import {
   clearSignatures,
@@ -47,7 +47,9 @@ export function createSignOffActions(context: StoreContext): SignOffActions {
     saveSignOffEditor: (values) =>
       editorLifecycle.saveEditor('signOff', ({ inspectionId }) =>
         records.getEditedDraft(inspectionId, (inspection, now) =>
-          completeInspection(inspection, { ...values, signedAt: now }, now),
+          findCompletionBlocker(state.getState().unfinishedEditors, inspectionId)
+            ? 'unfinishedForm'
+            : completeInspection(inspection, { ...values, signedAt: now }, now),
         ),
       ),
   };

@@ -13,6 +13,7 @@ import {
   getStoredDefects,
   getStoredInspections,
   openMugs,
+  pressInDialog,
   saveForm,
 } from '../support/inspectorSteps';
 
@@ -61,6 +62,24 @@ describe('form recovery', () => {
     await app.relaunch();
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Carton 17');
+  });
+
+  it('opens an unfinished defect instead of completing without it', async () => {
+    const app = await startDefect();
+    const stopFailing = app.device.failCalls(
+      ({ method, target }) => method === 'setItem' && target.startsWith('inspection:'),
+    );
+    await saveForm(app);
+    await app.press('Edit header');
+    await saveForm(app);
+    stopFailing();
+    await app.relaunch();
+    await saveForm(app);
+
+    await app.press('Mark complete');
+    await pressInDialog(app, 'Open the form');
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Dent');
   });
 
   it('recovers a new inspection that was never saved', async () => {

@@ -23,6 +23,15 @@ const editorFormSchema = v.variant('kind', [
 ]);
 export type EditorForm = v.InferOutput<typeof editorFormSchema>;
 
+export const FORM_NAMES: Record<EditorForm['kind'], string> = {
+  inspection: 'inspection',
+  defect: 'defect',
+  check: 'check',
+  photos: 'photos',
+  remarks: 'remarks',
+  signOff: 'sign-off',
+};
+
 /** The picker's unprocessed copy in the cache. */
 const pickedImageSchema = v.object({
   uri: v.string(),
@@ -47,6 +56,23 @@ export type EditorSnapshot = v.InferOutput<typeof editorSnapshotSchema>;
 
 export function getPhotoLimit(form: EditorForm): number {
   return form.kind === 'photos' ? MAX_GENERAL_PHOTO_COUNT : MAX_PHOTO_COUNT;
+}
+
+/** Equal for two forms that edit the same part of the same inspection. */
+export function getEditorTarget({ inspectionId, form }: EditorSnapshot): string {
+  if (form.kind === 'defect') return `${inspectionId}/defect/${form.defectId}`;
+  if (form.kind === 'check') return `${inspectionId}/check/${form.checkId}`;
+  return `${inspectionId}/${form.kind}`;
+}
+
+/** Returns a form whose findings the verdict and the report would lack if completed now. */
+export function findCompletionBlocker(
+  unfinishedEditors: readonly EditorSnapshot[],
+  inspectionId: string,
+): EditorSnapshot | undefined {
+  return unfinishedEditors.find(
+    (snapshot) => snapshot.inspectionId === inspectionId && snapshot.form.kind !== 'signOff',
+  );
 }
 
 /** `inspection` is the record with the snapshot's `inspectionId`, if there is one. */

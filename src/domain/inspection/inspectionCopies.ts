@@ -35,9 +35,13 @@ export function getReinspectionOutcome(
   return isOnHold(outcome, inspection.checks) ? 'hold' : null;
 }
 
+/** Holds all that a new inspection starts with, in case the record never reached storage. */
 export function createHeaderForm(inspection: Inspection): InspectionForm {
-  const values = getFormValues(inspection);
-  return { kind: 'inspection', origin: 'existing', values, checks: [], earlierInspection: null };
+  return {
+    ...createDuplicateForm(inspection, inspection.inspectionDate),
+    origin: 'existing',
+    earlierInspection: inspection.earlierInspection,
+  };
 }
 
 export function createDuplicateForm(

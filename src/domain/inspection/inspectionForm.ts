@@ -57,7 +57,7 @@ export const inspectionFormSchema = v.object({
   kind: v.literal('inspection'),
   origin: v.picklist(['blank', 'calculator', 'duplicate', 'reinspection', 'existing']),
   values: inspectionFormValuesSchema,
-  /** What a new inspection starts with; unused when `origin` is 'existing'. */
+  /** What a new inspection starts with; unused if the record exists. */
   checks: v.array(checkSchema),
   earlierInspection: v.nullable(earlierInspectionSchema),
 });

@@ -6,6 +6,7 @@ export const REFUSAL_MESSAGES = {
   notFound: 'This inspection is no longer on this phone.',
   readOnly: 'This inspection is completed. Reopen it to make changes.',
   unclassifiedDefects: 'Classify all defects first',
+  unfinishedForm: 'This inspection has an unfinished form. Save or discard it, then complete.',
   changedWhileSaving: 'You changed this form while its photos were being added. Save it again.',
   defectLimit: `An inspection holds up to ${MAX_DEFECT_COUNT} defects. Add to the quantity of a saved defect instead.`,
   defectNotFound: 'This defect has been deleted.',

@@ -1,11 +1,16 @@
 import { formatFailedChecks, getCheckSummary, isOnHold } from '../../domain/checks/checkSummary';
+import {
+  findCompletionBlocker,
+  FORM_NAMES,
+  type EditorSnapshot,
+} from '../../domain/editor/editorSnapshot';
 import { getClassPlans, getTotalSampleSize } from '../../domain/inspection/classPlans';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { REFUSAL_MESSAGES } from '../../domain/inspection/refusal';
 import { getVerdict, VERDICT_LABELS, type Verdict } from '../../domain/inspection/verdict';
 import { formatCount, formatNumber } from '../../domain/text/numbers';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
-import { useActions } from '../../providers/AppStoreProvider';
+import { useAppStore } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useToast } from '../../providers/ToastProvider';
@@ -31,14 +36,27 @@ function getCompletionMessage(inspection: Inspection, verdict: Verdict): string 
 }
 
 export function useCompletion(inspection: Inspection): Completion {
-  const actions = useActions();
+  const { state, actions } = useAppStore();
   const dialog = useDialog();
   const { hideToast } = useToast();
   const { haptics } = useServices();
   const { openEditor } = useOpenEditor();
 
+  async function offerUnfinishedForm({ id, form }: EditorSnapshot): Promise<void> {
+    haptics.playEffect('warning');
+    const isConfirmed = await dialog.confirm({
+      title: `Unfinished ${FORM_NAMES[form.kind]}`,
+      message: REFUSAL_MESSAGES.unfinishedForm,
+      confirmLabel: 'Open the form',
+    });
+    if (isConfirmed) openEditor(() => actions.resumeEditor(id));
+  }
+
   async function markComplete(): Promise<void> {
     hideToast();
+    const blocker = findCompletionBlocker(state.getState().unfinishedEditors, inspection.id);
+    if (blocker) return offerUnfinishedForm(blocker);
+
     const verdict = getVerdict({ ...inspection, status: 'completed' });
     if (verdict.unclassifiedCount > 0) {
       const subject = formatCount(verdict.unclassifiedCount, 'defect has', 'defects have');

@@ -40,7 +40,7 @@ export function InspectionEditorScreen({
   const actions = useActions();
   const inspection = useInspection(inspectionId);
   const dialog = useDialog();
-  const isReinspection = Boolean(earlierInspection ?? inspection?.earlierInspection);
+  const isReinspection = earlierInspection !== null;
 
   async function confirmVerdictChange(header: InspectionHeader): Promise<boolean> {
     if (!inspection) return true;

@@ -5,7 +5,7 @@ import type { InspectionForm } from '../../domain/inspection/inspectionForm';
 
 /** Says what a prefilled form was filled from. */
 export function OriginNotice({ form }: { form: InspectionForm }): ReactElement | null {
-  if (form.earlierInspection) {
+  if (form.origin === 'reinspection' && form.earlierInspection) {
     return (
       <Notice
         tone="primary"

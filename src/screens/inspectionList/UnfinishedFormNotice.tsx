@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { canResumeEditor, type EditorSnapshot } from '../../domain/editor/editorSnapshot';
+import {
+  canResumeEditor,
+  FORM_NAMES,
+  type EditorSnapshot,
+} from '../../domain/editor/editorSnapshot';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useActions, useInspection } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
-
-const FORM_NAMES = {
-  inspection: 'inspection',
-  defect: 'defect',
-  check: 'check',
-  photos: 'photos',
-  remarks: 'remarks',
-  signOff: 'sign-off',
-};
 
 export function UnfinishedFormNotice({
   snapshot,

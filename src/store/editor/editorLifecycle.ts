@@ -81,11 +81,19 @@ export function createEditorLifecycle({
   const findUnfinishedEditor = (editorId: string): EditorSnapshot | undefined =>
     state.getState().unfinishedEditors.find(({ id }) => id === editorId);
 
+  function removeDiscardedSnapshot({ id, inspectionId }: EditorSnapshot): void {
+    // Garbage collection waits for an unwritten record, and a kill would bring the form back.
+    if (recordWriter.isUnwritten(inspectionId)) {
+      void writeQueue.enqueueCleanup(() => repository.removeSnapshot(id));
+    }
+    void recordWriter.collectGarbage(inspectionId);
+  }
+
   function discardEditor(): void {
     const session = getSession();
     if (!session) return;
     closeSession(session);
-    void recordWriter.collectGarbage(session.inspectionId);
+    removeDiscardedSnapshot(session);
     // Clears a failed snapshot write, which no longer has anything to write.
     void writeQueue.retryFailedWrites();
   }
@@ -160,7 +168,7 @@ export function createEditorLifecycle({
       const snapshot = findUnfinishedEditor(editorId);
       if (!snapshot) return;
       releaseSnapshot(snapshot);
-      void recordWriter.collectGarbage(snapshot.inspectionId);
+      removeDiscardedSnapshot(snapshot);
     },
   };
 }

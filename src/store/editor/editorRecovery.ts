@@ -1,9 +1,12 @@
-import type { EditorSnapshot } from '../../domain/editor/editorSnapshot';
+import { getEditorTarget, type EditorSnapshot } from '../../domain/editor/editorSnapshot';
 import { moveToRecoveredFiles } from '../../storage/recoveredFiles';
 import type { StoredInspection } from '../../storage/storedValues';
 import type { StoreContext } from '../storeContext';
 
-/** Adds the result of a picker that outlived the process to the form that had opened it. */
+/**
+ * Adds the result of a picker that outlived the process to the form that had opened it, and moves
+ * that form to the front.
+ */
 async function addPendingPickerResult(
   { services, records }: StoreContext,
   snapshots: EditorSnapshot[],
@@ -14,11 +17,19 @@ async function addPendingPickerResult(
 
   const uris = await services.imagePicker.getPendingImages().catch(() => []);
   const images = uris.map((uri) => ({ uri, source, pickedAt: records.getTimestamp() }));
-  return snapshots.map((snapshot) =>
-    snapshot === owner
-      ? { ...snapshot, openPicker: null, pendingImages: [...snapshot.pendingImages, ...images] }
-      : snapshot,
-  );
+  return [
+    { ...owner, openPicker: null, pendingImages: [...owner.pendingImages, ...images] },
+    ...snapshots.filter((snapshot) => snapshot !== owner),
+  ];
+}
+
+/**
+ * Failed record writes can leave two snapshots of one target. The newer was opened on the result
+ * of the older, so saving the older afterwards would undo it and delete its photos.
+ */
+function isSuperseded(snapshot: EditorSnapshot, snapshots: readonly EditorSnapshot[]): boolean {
+  const target = getEditorTarget(snapshot);
+  return snapshots.some((other) => other.id > snapshot.id && getEditorTarget(other) === target);
 }
 
 /** Reopens the newest interrupted form, and lists the others as unfinished. */
@@ -30,17 +41,20 @@ export async function recoverEditors(
   const { state, editorAccess, editorLifecycle, recordWriter } = context;
   const { unreadableInspectionIds } = state.getState();
   const closedIds = new Set(storedInspections.flatMap(({ closedEditorIds }) => closedEditorIds));
+  const usableSnapshots = snapshots.filter(
+    ({ inspectionId }) => !unreadableInspectionIds.includes(inspectionId),
+  );
+  const openSnapshots = usableSnapshots.filter(({ id }) => !closedIds.has(id));
+  const isObsolete = (snapshot: EditorSnapshot): boolean =>
+    closedIds.has(snapshot.id) || isSuperseded(snapshot, openSnapshots);
 
   const unfinishedEditors = await addPendingPickerResult(
     context,
-    snapshots.filter(
-      ({ id, inspectionId }) =>
-        !closedIds.has(id) && !unreadableInspectionIds.includes(inspectionId),
-    ),
+    usableSnapshots.filter((snapshot) => !isObsolete(snapshot)),
   );
   state.setState({ unfinishedEditors });
 
-  for (const snapshot of snapshots.filter(({ id }) => closedIds.has(id))) {
+  for (const snapshot of usableSnapshots.filter(isObsolete)) {
     editorAccess.releaseSnapshot(snapshot);
     // An unreadable snapshot may reference the same files.
     if (state.getState().unreadableSnapshotCount === 0) {
