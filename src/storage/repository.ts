@@ -2,7 +2,6 @@ import type * as v from 'valibot';
 
 import type { EditorSnapshot } from '../domain/editor/editorSnapshot';
 import type { Inspection } from '../domain/inspection/inspection';
-import { MAX_RECORD_BYTE_COUNT } from '../domain/inspection/limits';
 import type { Settings } from '../domain/settings/settings';
 import type { KeyValueStorage } from '../services/types';
 import {
@@ -45,16 +44,6 @@ export interface Repository {
   writeMarker(): Promise<void>;
   removeInspection(id: string): Promise<void>;
   removeSnapshot(id: string): Promise<void>;
-}
-
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-
-export function isWithinSizeLimit(inspection: Inspection): boolean {
-  const text = JSON.stringify(inspection);
-  return (
-    text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_RECORD_BYTE_COUNT ||
-    new TextEncoder().encode(text).length <= MAX_RECORD_BYTE_COUNT
-  );
 }
 
 /** Ids are UUID v7, so their descending order is newest first. */

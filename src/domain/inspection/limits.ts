@@ -12,5 +12,8 @@ export const MAX_READING_COUNT = 50;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_GENERAL_PHOTO_COUNT = 50;
 
-/** Android stores a value above 2 MiB but cannot read it back. */
+/** For saving a form. Carton numbers and export rows can take a record past it. */
 export const MAX_RECORD_BYTE_COUNT = 1_500_000;
+
+/** For restoring a record. Android stores a value above 2 MiB but cannot read it back. */
+export const MAX_RESTORED_RECORD_BYTE_COUNT = 2_000_000;

@@ -1,6 +1,6 @@
 import { formatSpaceRequest, type ProblemText } from '../../components/backup/problemTexts';
 import type { RestoredSettingName, RestoredSettings } from '../../domain/backup/restoredSettings';
-import { MAX_RECORD_BYTE_COUNT } from '../../domain/inspection/limits';
+import { MAX_RESTORED_RECORD_BYTE_COUNT } from '../../domain/inspection/limits';
 import { formatByteCount, formatCount } from '../../domain/text/numbers';
 import type { ArchiveProblem, BackupFailure } from '../../storage/backup/backupErrors';
 import { MAX_ENTRY_BYTE_COUNTS } from '../../storage/backup/backupFormat';
@@ -8,7 +8,7 @@ import { MAX_ENTRY_BYTE_COUNTS } from '../../storage/backup/backupFormat';
 const SIZE_LIMITS = [
   `${formatByteCount(MAX_ENTRY_BYTE_COUNTS.photo)} for a photo`,
   `${formatByteCount(MAX_ENTRY_BYTE_COUNTS.report)} for a report`,
-  `${formatByteCount(MAX_RECORD_BYTE_COUNT)} for an inspection’s text`,
+  `${formatByteCount(MAX_RESTORED_RECORD_BYTE_COUNT)} for an inspection’s text`,
 ].join(', ');
 
 const PROBLEM_TEXTS: Record<ArchiveProblem | 'failed', ProblemText> = {

@@ -1,8 +1,9 @@
 import { inspectionSchema, type Inspection } from '../../domain/inspection/inspection';
+import { MAX_RESTORED_RECORD_BYTE_COUNT } from '../../domain/inspection/limits';
 import { settingsSchema, type Settings } from '../../domain/settings/settings';
 import type { FileSystem } from '../../services/types';
 import type { ManagedFiles } from '../managedFiles';
-import { isWithinSizeLimit } from '../repository';
+import { isWithinByteCount } from '../recordSize';
 import { assertAvailableSpace, InvalidArchiveError } from './backupErrors';
 import { getInspectionEntryName, sumByteCounts, type ManifestEntry } from './backupFormat';
 import { openBackupReader, type BackupReader } from './backupReader';
@@ -32,7 +33,7 @@ async function readInspection(reader: BackupReader, entry: ManifestEntry): Promi
   if (entry.name !== getInspectionEntryName(inspection.id)) {
     throw new InvalidArchiveError('damaged', `Entry ${entry.name} holds id=${inspection.id}`);
   }
-  if (!isWithinSizeLimit(inspection)) {
+  if (!isWithinByteCount(inspection, MAX_RESTORED_RECORD_BYTE_COUNT)) {
     throw new InvalidArchiveError('entryTooLarge', `Record over the size limit: ${entry.name}`);
   }
   return inspection;

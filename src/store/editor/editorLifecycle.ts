@@ -8,7 +8,8 @@ import {
 import type { Inspection } from '../../domain/inspection/inspection';
 import { isRefusal, type Refusal } from '../../domain/inspection/refusal';
 import type { Photo } from '../../domain/photo/photo';
-import { isWithinSizeLimit, type Repository } from '../../storage/repository';
+import { isEditWithinSizeLimit } from '../../storage/recordSize';
+import type { Repository } from '../../storage/repository';
 import type { AppStateStore } from '../appState';
 import type { ChangeResult, Records } from '../records';
 import type { RecordWriter } from '../recordWriter';
@@ -160,7 +161,8 @@ export function createEditorLifecycle({
       if (session.failedImages.length > 0) return 'photoFailed';
       const edited = getEdited(session);
       if (isRefusal(edited)) return edited;
-      return isWithinSizeLimit(edited) ? storeAndClose(session, edited) : 'sizeLimit';
+      if (!isEditWithinSizeLimit(edited, records.getInspection(edited.id))) return 'sizeLimit';
+      return storeAndClose(session, edited);
     },
     discardEditor,
     suspendEditor,
