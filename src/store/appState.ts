@@ -8,6 +8,8 @@ import type { EditorSession } from './editor/editorSession';
 export interface AppState {
   /** While 'partial', the newest inspections are shown and can be saved; the rest are loading. */
   loadStatus: 'loading' | 'partial' | 'complete' | 'failed';
+  /** True while the orphan sweep runs, which starts when `loadStatus` becomes 'complete'. */
+  isSweeping: boolean;
   /** In list order. */
   inspections: readonly Inspection[];
   settings: Settings;
@@ -29,6 +31,7 @@ export type AppStateStore = StoreApi<AppState>;
 
 export const INITIAL_STATE: AppState = {
   loadStatus: 'loading',
+  isSweeping: false,
   inspections: [],
   settings: DEFAULT_SETTINGS,
   editor: null,

@@ -65,7 +65,7 @@ export async function launchStore(context: StoreContext): Promise<void> {
     await yieldToInterface();
     loaded.push(...(await loadInspections(context, remainingIds.slice(start, start + BATCH_SIZE))));
   }
-  state.setState({ loadStatus: 'complete' });
+  state.setState({ loadStatus: 'complete', isSweeping: true });
 
   // Taken from the records as loaded: a later change in memory may not have reached storage.
   const referencedFilePaths = new Set([
@@ -81,5 +81,6 @@ export async function launchStore(context: StoreContext): Promise<void> {
       sweepOrphanedFiles({ fileSystem, managedFiles, repository, referencedFilePaths, hasMarker }),
     ]);
   }
-  state.setState({ recoveredFileNames: await listRecoveredFileNames(fileSystem).catch(() => []) });
+  const recoveredFileNames = await listRecoveredFileNames(fileSystem).catch(() => []);
+  state.setState({ recoveredFileNames, isSweeping: false });
 }

@@ -19,6 +19,7 @@ import {
 } from '../../tests/store/storeHarness';
 import { getHtmlText } from '../../tests/support/reportText';
 import { getFilePaths } from '../domain/inspection/inspection';
+import { createAppStore } from './createAppStore';
 
 function launchFreshInstall() {
   return launchStore(createFakeServices());
@@ -354,4 +355,26 @@ describe('restoreBackup', () => {
 
     expect([...observedCounts]).toEqual([0, 1, 2]);
   });
+});
+
+it('keeps every restored file when the sweep of a lost store is still running', async () => {
+  const { source, bytes, inspections } = await launchBackedUpStore();
+  source.device.storedValues.clear();
+  const services = source.services.relaunch();
+  const resumeSweep = services.device.deferCalls(
+    ({ method, target }) => method === 'deleteFile' && target.includes('/Documents/photos/'),
+  );
+  const { actions } = createAppStore(services);
+  void actions.launch();
+  await flushBackgroundWork();
+
+  const result = restoreBackupBytes({ actions, device: services.device }, bytes);
+  await flushBackgroundWork();
+  resumeSweep();
+  await result;
+  await flushBackgroundWork();
+
+  expect(services.device.listFilePaths()).toEqual(
+    expect.arrayContaining(getFilePaths(inspections[0])),
+  );
 });

@@ -10,6 +10,7 @@ import { createTemporaryDirectoryUri, discardDirectory } from '../storage/tempor
 import type { AppState } from './appState';
 import { createSettingsActions } from './settingsActions';
 import type { StoreContext } from './storeContext';
+import { waitUntil } from './waitUntil';
 import { waitUntilLoaded } from './waitUntilLoaded';
 
 export interface RestorePreview extends RestorePlan {
@@ -77,6 +78,8 @@ export function createRestoreActions(context: StoreContext): RestoreActions {
     const archiveUri = `${stagingDirectoryUri}archive`;
     await fileSystem.moveFile(pickedUri, archiveUri);
     await waitUntilLoaded(state);
+    // After a lost store, the sweep removes the very paths that a restore adds.
+    await waitUntil(state, ({ isSweeping }) => !isSweeping);
     const progress = createProgressTracker(options);
     stagedRestore = await stageRestore(
       { fileSystem, managedFiles, progress, archiveUri, stagingDirectoryUri },
