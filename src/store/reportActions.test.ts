@@ -128,6 +128,18 @@ describe('revisions', () => {
     ]);
   });
 
+  it('prints again when a photo that was missing is back', async () => {
+    const generalPhotos = buildPhotos(1);
+    const { device, exportReport } = await launchReportStore({ generalPhotos });
+    const stopFailing = device.failCalls(({ method }) => method === 'readBase64');
+    await exportReport();
+    stopFailing();
+
+    const { reportExport } = await exportReport();
+
+    expect(reportExport.missingPhotoCount).toBe(0);
+  });
+
   it('returns the new content when the inspection changes during the export', async () => {
     const { actions, device, inspection, exportReport, getExports } = await launchReportStore();
     const resumeCalls = device.deferCalls(({ method }) => method === 'readBytes');

@@ -74,8 +74,11 @@ export function createReportActions(context: StoreContext): ReportActions {
     throwIfCancelled(options);
     const { inspection, contentHash } = getSource(inspectionId);
     const currentExport = getCurrentExport(inspection.exports, contentHash);
+    // A photo that was missing may be back, after a restore or a failed read.
     const isReusable =
-      currentExport !== null && !options.shouldRegenerate && (await hasReportFile(currentExport));
+      currentExport?.missingPhotoCount === 0 &&
+      !options.shouldRegenerate &&
+      (await hasReportFile(currentExport));
     const reportExport = isReusable ? currentExport : await createExport(inspectionId, options);
 
     // A final report that is shared without its row would vanish, and its revision be used again.

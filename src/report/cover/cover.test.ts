@@ -2,6 +2,7 @@ import { buildDefect } from '../../../tests/builders/inspectionBuilders';
 import { buildChecks, buildPhotos } from '../../../tests/builders/reportBuilders';
 import { renderMarkup, renderText } from '../../../tests/support/reportText';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
+import { createBlankSignOffValues } from '../../domain/signOff/signOffForm';
 
 describe('the identification', () => {
   it('names the replaced revision and its verdict', () => {
@@ -20,6 +21,15 @@ describe('the identification', () => {
     const settings = { ...DEFAULT_SETTINGS, inspectorName: 'A', company: 'B', contact: 'C' };
 
     expect(renderText({}, { settings })).toContain('Inspected by A, B Contact C');
+  });
+
+  it('prints the inspector who signed, not the one in the settings', () => {
+    const settings = { ...DEFAULT_SETTINGS, inspectorName: 'Alan' };
+    const signOff = { ...createBlankSignOffValues('Mei'), signedAt: '2027-01-11T02:00:00.000Z' };
+
+    expect(renderText({ status: 'completed', signOff }, { settings })).toContain(
+      'Inspected by Mei',
+    );
   });
 
   it('scales the logo from the settings without distortion', () => {

@@ -22,7 +22,8 @@ function formatEarlierInspection(earlierInspection: EarlierInspection): string {
 export function getIdentificationFields(content: ReportContent): IdentificationField[] {
   const { inspection, settings } = content;
   const { earlierInspection } = inspection;
-  const inspectorNames = [settings.inspectorName, settings.company].filter((name) => name !== '');
+  const inspectorName = inspection.signOff?.inspector.name ?? settings.inspectorName;
+  const inspectorNames = [inspectorName, settings.company].filter((name) => name !== '');
   return [
     { label: 'Supplier', value: inspection.supplier },
     { label: 'Factory', value: inspection.factoryLocation },
