@@ -5,6 +5,8 @@ import type { StoreContext } from './storeContext';
 
 export interface SettingsActions {
   updateSettings(changes: Partial<Settings>): Promise<WriteResult>;
+  /** Overwrites stored settings that did not load. Call it only after the user has confirmed. */
+  replaceUnreadableSettings(): Promise<WriteResult>;
 }
 
 export function createSettingsActions({
@@ -12,15 +14,21 @@ export function createSettingsActions({
   repository,
   writeQueue,
 }: StoreContext): SettingsActions {
+  async function updateSettings(changes: Partial<Settings>): Promise<WriteResult> {
+    state.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+    // Settings that did not load may belong to a newer version, so they are not overwritten.
+    if (state.getState().hasUnreadableSettings) return 'unwritten';
+    const isWritten = await writeQueue.enqueueWrite(SETTINGS_KEY, () =>
+      repository.writeSettings(state.getState().settings),
+    );
+    return isWritten ? 'saved' : 'unwritten';
+  }
+
   return {
-    async updateSettings(changes) {
-      state.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
-      // Settings that did not load may belong to a newer version, so they are not overwritten.
-      if (state.getState().hasUnreadableSettings) return 'unwritten';
-      const isWritten = await writeQueue.enqueueWrite(SETTINGS_KEY, () =>
-        repository.writeSettings(state.getState().settings),
-      );
-      return isWritten ? 'saved' : 'unwritten';
+    updateSettings,
+    replaceUnreadableSettings() {
+      state.setState({ hasUnreadableSettings: false });
+      return updateSettings({});
     },
   };
 }

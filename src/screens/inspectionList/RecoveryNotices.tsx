@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
+import { UnreadableSettingsNotice } from '../../components/UnreadableSettingsNotice';
 import { formatCount } from '../../domain/text/numbers';
 import { useAppState } from '../../providers/AppStoreProvider';
 import { formatRecoveredCount } from '../recoveredPhotos/recoveredFileText';
@@ -16,6 +17,7 @@ export function RecoveryNotices(): ReactElement {
   const recoveredFileNames = useAppState((state) => state.recoveredFileNames);
   return (
     <>
+      <UnreadableSettingsNotice />
       {unreadableCount > 0 && (
         <Notice
           title={`${formatCount(unreadableCount, 'inspection')} could not be read`}

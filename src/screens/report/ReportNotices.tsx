@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
+import { UnreadableSettingsNotice } from '../../components/UnreadableSettingsNotice';
 import type { ReportExport } from '../../domain/inspection/reportExport';
 import { formatCount } from '../../domain/text/numbers';
 
@@ -12,6 +13,7 @@ export function ReportNotices({ reportExport }: { reportExport: ReportExport }):
   const { isDraft, missingPhotoCount, byteCount } = reportExport;
   return (
     <>
+      <UnreadableSettingsNotice />
       {missingPhotoCount > 0 && (
         <Notice
           message={`${formatCount(missingPhotoCount, 'photo')} could not be read. The PDF says so where a photo is missing.`}
