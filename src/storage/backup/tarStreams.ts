@@ -48,14 +48,28 @@ async function copyFileToStream(
   }
 }
 
+/** `readChunk` returns undefined at the end. */
+async function writeChunksToFile(
+  fileSystem: FileSystem,
+  uri: string,
+  readChunk: () => Promise<Uint8Array | undefined>,
+): Promise<void> {
+  const file = await fileSystem.openWriter(uri);
+  try {
+    for (let chunk = await readChunk(); chunk; chunk = await readChunk()) await file.write(chunk);
+  } finally {
+    await file.close();
+  }
+}
+
 export async function writeTarFile(
   fileSystem: FileSystem,
   archiveUri: string,
   { sources, modifiedAt }: { sources: readonly TarSource[]; modifiedAt: Date },
   progress: ProgressTracker,
 ): Promise<void> {
-  const file = await fileSystem.openWriter(archiveUri);
   const { readable, controller } = createTarPacker();
+  const reader = readable.getReader();
 
   async function packSources(): Promise<void> {
     for (const { name, byteCount, uri } of sources) {
@@ -69,10 +83,12 @@ export async function writeTarFile(
   // stream instead would make modern-tar call AbortSignal.abort, which React Native lacks.
   const packing = packSources().catch((error: unknown) => controller.error(error));
   try {
-    await readable.pipeTo(new WritableStream({ write: (chunk: Uint8Array) => file.write(chunk) }));
+    await writeChunksToFile(fileSystem, archiveUri, async () => (await reader.read()).value);
+  } catch (error) {
+    controller.error(error);
+    throw error;
   } finally {
     await packing;
-    await file.close();
   }
 }
 
@@ -86,22 +102,6 @@ async function readDecoded<Value>(
     // modern-tar's errors have no code.
     const message = String(error);
     throw new InvalidArchiveError(message.includes('truncated') ? 'truncated' : 'damaged', message);
-  }
-}
-
-async function extractBody(
-  fileSystem: FileSystem,
-  body: ReadableStream<Uint8Array>,
-  targetUri: string,
-): Promise<void> {
-  const reader = body.getReader();
-  const file = await fileSystem.openWriter(targetUri);
-  try {
-    for (let chunk = await readDecoded(reader); chunk; chunk = await readDecoded(reader)) {
-      await file.write(chunk);
-    }
-  } finally {
-    await file.close();
   }
 }
 
@@ -128,7 +128,11 @@ export function openTarFile(
     async readEntry() {
       const entry = await readDecoded(entries);
       if (!entry) return null;
-      return { header: entry.header, extract: (uri) => extractBody(fileSystem, entry.body, uri) };
+      const body = entry.body.getReader();
+      return {
+        header: entry.header,
+        extract: (uri) => writeChunksToFile(fileSystem, uri, () => readDecoded(body)),
+      };
     },
     async close() {
       isClosed = true;
