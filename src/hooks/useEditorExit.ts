@@ -36,6 +36,8 @@ export function useEditorExit(session: EditorSession): EditorExit {
   async function confirmDiscard(): Promise<boolean> {
     // A saved form has closed its editor, but this screen may not have rendered since.
     if (state.getState().editor?.id !== editorId) return true;
+    // Otherwise the form could be saved behind the dialog that offers to discard it.
+    actions.cancelPendingSave();
     const inspection = findInspection(state.getState(), session.inspectionId);
     const isConfirmed = await dialog.confirm({
       title: 'Discard your changes?',

@@ -90,6 +90,20 @@ it('saves a photo that is still being resized when Save is tapped', async () => 
   expect(getPhotoFilePaths(app)).toEqual(getStoredPhotos(app).map(({ filePath }) => filePath));
 });
 
+it('saves nothing when Cancel and Discard follow a Save that waits for a photo', async () => {
+  const app = await editDefectWithPhoto();
+  const finishResize = app.device.deferCalls(({ method }) => method === 'resizeImage');
+  await addPhoto(app);
+  await saveForm(app);
+
+  await app.press('Cancel');
+  finishResize();
+  await flushUpdates();
+  await pressInDialog(app, 'Discard');
+
+  expect(getStoredPhotos(app)).toMatchObject([savedPhoto]);
+});
+
 it('keeps the severity and description when a photo is added', async () => {
   const app = await openBlankDefect();
   await app.press('Major', 'radio');

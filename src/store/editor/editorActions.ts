@@ -30,7 +30,8 @@ export function createEditorActions(context: StoreContext): EditorActions {
   const { services, records, editorAccess, editorLifecycle, photoImports } = context;
   const { imagePicker, systemSettings } = services;
   const { getSession, updateSession, writeSnapshot, scheduleSnapshot } = editorAccess;
-  const { resumeEditor, discardEditor, suspendEditor, discardUnfinishedEditor } = editorLifecycle;
+  const { resumeEditor, cancelPendingSave, discardEditor, suspendEditor, discardUnfinishedEditor } =
+    editorLifecycle;
 
   async function pickImages(
     editorId: string,
@@ -47,6 +48,7 @@ export function createEditorActions(context: StoreContext): EditorActions {
 
   return {
     resumeEditor,
+    cancelPendingSave,
     discardEditor,
     suspendEditor,
     discardUnfinishedEditor,

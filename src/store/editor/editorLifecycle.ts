@@ -45,6 +45,8 @@ export interface EditorLifecycle {
     kind: Kind,
     getEdited: (session: EditorSessionOf<Kind>) => Inspection | Refusal,
   ): Promise<EditorSaveResult>;
+  /** Makes a `saveEditor` that is still waiting for photos resolve to 'ignored'. */
+  cancelPendingSave(): void;
   discardEditor(): void;
   /** Closes the editor, keeping it among the unfinished ones if it has changes. */
   suspendEditor(): void;
@@ -152,10 +154,10 @@ export function createEditorLifecycle({
       if (!tappedSession || tappedSession.isSaving) return 'ignored';
       updateSession(tappedSession.id, () => ({ isSaving: true }));
       await photoImports.waitForImports(tappedSession.id);
+      const session = getSession(tappedSession.id);
       updateSession(tappedSession.id, () => ({ isSaving: false }));
 
-      const session = getSession(tappedSession.id);
-      if (!isEditorOfKind(session, kind)) return 'ignored';
+      if (!isEditorOfKind(session, kind) || !session.isSaving) return 'ignored';
       // `getEdited` holds the values as they were validated when Save was tapped.
       if (!hasSameValues(session.form, tappedSession.form)) return 'changedWhileSaving';
       if (session.failedImages.length > 0) return 'photoFailed';
@@ -163,6 +165,10 @@ export function createEditorLifecycle({
       if (isRefusal(edited)) return edited;
       if (!isEditWithinSizeLimit(edited, records.getInspection(edited.id))) return 'sizeLimit';
       return storeAndClose(session, edited);
+    },
+    cancelPendingSave() {
+      const session = getSession();
+      if (session) updateSession(session.id, () => ({ isSaving: false }));
     },
     discardEditor,
     suspendEditor,
