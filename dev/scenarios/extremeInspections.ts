@@ -25,7 +25,7 @@ const LONG_NOTE = repeatText(
 
 export const LONG_TEXT_SETTINGS: Settings = {
   ...DEFAULT_SETTINGS,
-  inspectorName: repeatText('María de los Ángeles Fernández-Villaverde '),
+  inspectorName: repeatText('Inspectora jefe de cerámica y artículos de mesa '),
   company: repeatText('Harbour Quality Control and Supply Chain Assurance '),
   contact: repeatText('inspections.south-china@harbour-qc.example '),
 };

@@ -100,8 +100,8 @@ export function buildMugsInspection(now: Date, status: Inspection['status']): In
   const takenAt = getTimestamp(now, 352);
   const completedAt = getTimestamp(now, 4);
   const signOff = {
-    inspector: { name: 'Mei Lin', signature: buildSignature(6) },
-    factory: { name: 'Chen Wei', signature: buildSignature(8) },
+    inspector: { name: 'Lead inspector', signature: buildSignature(6) },
+    factory: { name: 'Factory manager', signature: buildSignature(8) },
     factoryComment: 'We will repack the three cartons before loading.',
     signedAt: completedAt,
   };

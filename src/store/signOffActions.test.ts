@@ -3,8 +3,8 @@ import { launchSeededStore } from '../../tests/store/storeHarness';
 
 const signature = [[{ x: 0.5, y: 0.5 }]];
 const signedValues = {
-  inspector: { name: 'Mei Lin', signature },
-  factory: { name: 'Chen Wei', signature },
+  inspector: { name: 'Lead inspector', signature },
+  factory: { name: 'Factory manager', signature },
   factoryComment: 'We will repack.',
 };
 
@@ -43,8 +43,8 @@ describe('an unfinished sign-off', () => {
     actions.openSignOffEditor(inspection.id);
 
     expect(getState().editor.form.values).toEqual({
-      inspector: { name: 'Mei Lin', signature: [] },
-      factory: { name: 'Chen Wei', signature: [] },
+      inspector: { name: 'Lead inspector', signature: [] },
+      factory: { name: 'Factory manager', signature: [] },
       factoryComment: 'We will repack.',
     });
   });

@@ -24,7 +24,7 @@ let source, inspections, bytes;
 beforeAll(async () => {
   inspections = [buildFullInspection(), buildFullInspection({ supplier: 'Đồng Nai' })];
   ({ source } = await launchBackedUpStore(inspections));
-  await source.actions.updateSettings({ inspectorName: 'Lin Wei' });
+  await source.actions.updateSettings({ inspectorName: 'Lead inspector' });
   bytes = await createBackupBytes(source);
 });
 
@@ -40,7 +40,7 @@ async function getOutcome(candidateBytes) {
   await store.actions.restoreBackup(new Set());
   expect(store.getState().inspections).toEqual(source.getState().inspections);
   expect(store.getState().settings).toMatchObject({
-    inspectorName: 'Lin Wei',
+    inspectorName: 'Lead inspector',
     lastBackupAt: '2027-01-11T02:00:00.000Z',
   });
   expect(getFileDigests(store)).toEqual(getFileDigests(source));

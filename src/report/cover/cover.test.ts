@@ -24,11 +24,14 @@ describe('the identification', () => {
   });
 
   it('prints the inspector who signed, not the one in the settings', () => {
-    const settings = { ...DEFAULT_SETTINGS, inspectorName: 'Alan' };
-    const signOff = { ...createBlankSignOffValues('Mei'), signedAt: '2027-01-11T02:00:00.000Z' };
+    const settings = { ...DEFAULT_SETTINGS, inspectorName: 'Trainee' };
+    const signOff = {
+      ...createBlankSignOffValues('Lead inspector'),
+      signedAt: '2027-01-11T02:00:00.000Z',
+    };
 
     expect(renderText({ status: 'completed', signOff }, { settings })).toContain(
-      'Inspected by Mei',
+      'Inspected by Lead inspector',
     );
   });
 

@@ -19,14 +19,14 @@ async function changeText(label: string, text: string) {
 describe('report details', () => {
   it('keeps each text when the app is killed with the field still focused', async () => {
     const { press, relaunch } = await renderSettings();
-    await changeText('Inspector name', 'Nguyễn Thị Lan');
+    await changeText('Inspector name', 'Kiểm hàng viên');
     await changeText('Company', 'Harbour QC <宁波>');
     await changeText('Contact', '+84 28 5555 0142');
 
     await relaunch();
     await press('Settings');
 
-    expect(screen.getByLabelText('Inspector name')).toHaveDisplayValue('Nguyễn Thị Lan');
+    expect(screen.getByLabelText('Inspector name')).toHaveDisplayValue('Kiểm hàng viên');
     expect(screen.getByLabelText('Company')).toHaveDisplayValue('Harbour QC <宁波>');
     expect(screen.getByLabelText('Contact')).toHaveDisplayValue('+84 28 5555 0142');
   });

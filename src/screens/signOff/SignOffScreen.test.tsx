@@ -26,7 +26,7 @@ const expectedSignature = [
   ],
 ];
 
-async function openSignOff(overrides = {}, inspectorName = 'Mei Lin') {
+async function openSignOff(overrides = {}, inspectorName = 'Lead inspector') {
   const settings = { ...DEFAULT_SETTINGS, inspectorName };
   const app = await renderApp({ inspections: [buildInspection(overrides)], settings });
   await app.press(MUGS_CARD);
@@ -82,7 +82,7 @@ describe('signing', () => {
     const app = await openSignOff();
 
     await drawSignature(app, 'inspector');
-    await enterText('Representative’s name', 'Chen Wei');
+    await enterText('Representative’s name', 'Factory manager');
     await enterText('Factory comment', 'We will repack.');
     await drawSignature(app, 'factory');
     await completeForm(app);
@@ -91,8 +91,8 @@ describe('signing', () => {
     expect(getStoredInspections(app)[0]).toMatchObject({
       status: 'completed',
       signOff: {
-        inspector: { name: 'Mei Lin', signature: expectedSignature },
-        factory: { name: 'Chen Wei', signature: expectedSignature },
+        inspector: { name: 'Lead inspector', signature: expectedSignature },
+        factory: { name: 'Factory manager', signature: expectedSignature },
         factoryComment: 'We will repack.',
       },
     });
@@ -162,8 +162,8 @@ describe('signing', () => {
 describe('a completed inspection', () => {
   it('shows who signed and the factory’s comment', async () => {
     const signOff = {
-      inspector: { name: 'Mei Lin', signature: expectedSignature },
-      factory: { name: 'Chen Wei', signature: [] },
+      inspector: { name: 'Lead inspector', signature: expectedSignature },
+      factory: { name: 'Factory manager', signature: [] },
       factoryComment: 'We disagree.',
       signedAt: '2027-01-11T02:00:00.000Z',
     };

@@ -121,6 +121,8 @@ describe('an inspection with an unfinished defect', () => {
     const { actions, inspectionId } = await launchWithUnfinishedDefect();
     actions.openSignOffEditor(inspectionId);
 
-    expect(await actions.saveSignOffEditor(createBlankSignOffValues('Mei'))).toBe('unfinishedForm');
+    expect(await actions.saveSignOffEditor(createBlankSignOffValues('Lead inspector'))).toBe(
+      'unfinishedForm',
+    );
   });
 });
