@@ -66,6 +66,17 @@ describe('loading', () => {
     expect(store.getState().inspections[0].status).toBe('completed');
   });
 
+  it('loads every inspection and keeps every photo when there are many batches', async () => {
+    const inspections = Array.from({ length: 235 }, () =>
+      buildInspection({ generalPhotos: [buildPhoto()] }),
+    );
+
+    const { getState, device } = await launchSeededStore(inspections);
+
+    expect(getState().inspections).toHaveLength(235);
+    expect(device.listFilePaths()).toHaveLength(235);
+  });
+
   it('loads the rest of a batch when one key rejects', async () => {
     const [unreadable, readable] = buildInspections(2);
     const services = await createSeededServices([unreadable, readable]);

@@ -1,23 +1,31 @@
+import { splitIntoChunks } from '../domain/chunks';
 import type { EditorSnapshot } from '../domain/editor/editorSnapshot';
 import { getFilePaths } from '../domain/inspection/inspection';
 import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import { sweepOrphanedFiles } from '../storage/orphanSweep';
 import { listRecoveredFileNames } from '../storage/recoveredFiles';
-import type { StoreIndex } from '../storage/repository';
+import type { ReadResult, StoreIndex } from '../storage/repository';
 import type { StoredInspection } from '../storage/storedValues';
 import { yieldToInterface } from '../storage/yieldToInterface';
 import { recoverEditors, rescueAbandonedPhotos } from './editor/editorRecovery';
 import type { StoreContext } from './storeContext';
 
-/** Enough to fill the first screen. */
-const FIRST_BATCH_SIZE = 10;
-const BATCH_SIZE = 25;
+/** Enough to fill the first screen, and few enough that validating them does not delay a tap. */
+const BATCH_SIZE = 10;
+/** Each update sorts and renders the list, so one update adds many batches. */
+const STATE_UPDATE_SIZE = 100;
 
 async function loadInspections(
   { state, repository, records }: StoreContext,
   ids: readonly string[],
 ): Promise<StoredInspection[]> {
-  const { values, unreadableIds } = await repository.readInspections(ids);
+  const results: ReadResult<StoredInspection>[] = [];
+  for (const batchIds of splitIntoChunks(ids, BATCH_SIZE)) {
+    if (results.length > 0) await yieldToInterface();
+    results.push(await repository.readInspections(batchIds));
+  }
+  const values = results.flatMap((result) => result.values);
+  const unreadableIds = results.flatMap((result) => result.unreadableIds);
   records.addStoredInspections(values.map(({ inspection }) => inspection));
   if (unreadableIds.length > 0) {
     state.setState(({ unreadableInspectionIds }) => ({
@@ -25,6 +33,12 @@ async function loadInspections(
     }));
   }
   return values;
+}
+
+function addFilePaths(filePaths: Set<string>, loaded: readonly StoredInspection[]): void {
+  for (const { inspection } of loaded) {
+    for (const filePath of getFilePaths(inspection)) filePaths.add(filePath);
+  }
 }
 
 async function loadSettingsAndSnapshots(
@@ -55,23 +69,24 @@ export async function launchStore(context: StoreContext): Promise<void> {
   const snapshots = await loadSettingsAndSnapshots(context, index);
   const editedIds = new Set(snapshots.map(({ inspectionId }) => inspectionId));
   const isInFirstBatch = (id: string, position: number): boolean =>
-    position < FIRST_BATCH_SIZE || editedIds.has(id);
+    position < BATCH_SIZE || editedIds.has(id);
   const loaded = await loadInspections(context, index.inspectionIds.filter(isInFirstBatch));
   await recoverEditors(context, snapshots, loaded);
 
+  // Taken from the records as loaded: a later change in memory may not have reached storage.
+  const referencedFilePaths = new Set(
+    snapshots.flatMap(({ photos }) => photos.map(({ filePath }) => filePath)),
+  );
+  addFilePaths(referencedFilePaths, loaded);
+
   const remainingIds = index.inspectionIds.filter((id, position) => !isInFirstBatch(id, position));
   if (remainingIds.length > 0) state.setState({ loadStatus: 'partial' });
-  for (let start = 0; start < remainingIds.length; start += BATCH_SIZE) {
+  for (const ids of splitIntoChunks(remainingIds, STATE_UPDATE_SIZE)) {
     await yieldToInterface();
-    loaded.push(...(await loadInspections(context, remainingIds.slice(start, start + BATCH_SIZE))));
+    addFilePaths(referencedFilePaths, await loadInspections(context, ids));
   }
   state.setState({ loadStatus: 'complete', isSweeping: true });
 
-  // Taken from the records as loaded: a later change in memory may not have reached storage.
-  const referencedFilePaths = new Set([
-    ...loaded.flatMap(({ inspection }) => getFilePaths(inspection)),
-    ...snapshots.flatMap(({ photos }) => photos.map(({ filePath }) => filePath)),
-  ]);
   const { unreadableInspectionIds, unreadableSnapshotCount } = state.getState();
   if (unreadableInspectionIds.length === 0 && unreadableSnapshotCount === 0) {
     const { hasMarker } = index;

@@ -1,6 +1,6 @@
 import type { CartonSample } from '../../domain/cartons/cartonSample';
+import { splitIntoChunks } from '../../domain/chunks';
 import { formatCount, formatNumber } from '../../domain/text/numbers';
-import { splitIntoChunks } from '../chunks';
 import { attachHeading } from '../html/blocks';
 import { html, type Html } from '../html/html';
 

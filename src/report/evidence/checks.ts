@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../domain/chunks';
 import {
   CHECK_RESULT_LABELS,
   type Check,
@@ -10,7 +11,6 @@ import {
   isReadingWithinTolerance,
 } from '../../domain/checks/measurement';
 import { formatCount } from '../../domain/text/numbers';
-import { splitIntoChunks } from '../chunks';
 import { attachHeading, renderParagraphs } from '../html/blocks';
 import { html, type Html } from '../html/html';
 import type { PhotoDataUris } from '../reportContent';

@@ -1,7 +1,7 @@
+import { splitIntoChunks } from '../../domain/chunks';
 import type { Photo } from '../../domain/photo/photo';
 import { formatTimestamp } from '../../domain/text/dates';
 import { formatCount } from '../../domain/text/numbers';
-import { splitIntoChunks } from '../chunks';
 import { html, type Html } from '../html/html';
 import { renderPhotoFrame } from '../html/photoFrame';
 import type { PhotoDataUris } from '../reportContent';

@@ -1,9 +1,9 @@
+import { splitIntoChunks } from '../../domain/chunks';
 import type { Photo } from '../../domain/photo/photo';
 import type { Services } from '../../services/types';
 import { isCausedByFullDisk } from '../../storage/diskSpace';
 import type { PhotoFiles } from '../../storage/photoFiles';
 import type { RenditionSize } from '../../storage/renditions';
-import { splitIntoChunks } from '../chunks';
 import type { PhotoSelection } from '../photoSelection';
 import type { PhotoDataUris } from '../reportContent';
 import { throwIfCancelled, type ExportMonitor } from './exportMonitor';
