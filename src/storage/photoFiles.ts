@@ -25,8 +25,10 @@ export function createPhotoFiles(
   { fileSystem, imageProcessor }: Pick<Services, 'fileSystem' | 'imageProcessor'>,
   managedFiles: ManagedFiles,
 ): PhotoFiles {
-  // A decoded 50-megapixel photo holds 200 MB, so only one is processed at a time.
-  const runInOrder = createSerialQueue();
+  // A decoded 50-megapixel photo holds 200 MB, so only one is imported at a time.
+  const enqueueImport = createSerialQueue();
+  // Its own queue: after the system clears the cache, thumbnails must not delay a new photo.
+  const enqueueRendition = createSerialQueue();
 
   async function createJpeg(
     sourceUri: string,
@@ -56,7 +58,7 @@ export function createPhotoFiles(
     if (!(await fileSystem.hasFile(photoUri))) return null;
     if (await fileSystem.hasFile(renditionUri)) return renditionUri;
 
-    return runInOrder(async () => {
+    return enqueueRendition(async () => {
       // An earlier task in the queue may have built it.
       if (await fileSystem.hasFile(renditionUri)) return renditionUri;
       await createJpeg(photoUri, RENDITIONS[size], (uri) => fileSystem.moveFile(uri, renditionUri));
@@ -70,7 +72,7 @@ export function createPhotoFiles(
   async function importPhoto({ uri, source, pickedAt }: PickedImage): Promise<Photo> {
     const id = createId();
     const filePath = getPhotoFilePath(id);
-    const { width, height } = await runInOrder(() =>
+    const { width, height } = await enqueueImport(() =>
       createJpeg(uri, STORED_PHOTO_FORMAT, (jpegUri) => managedFiles.adoptFile(jpegUri, filePath)),
     );
     // A rendition that fails here is built when it is first needed.

@@ -1,5 +1,5 @@
 import { createFakeImage } from '../../../dev/fakes/fakeImage';
-import { buildInspection } from '../../../tests/builders/inspectionBuilders';
+import { buildInspection, buildPhoto } from '../../../tests/builders/inspectionBuilders';
 import { flushBackgroundWork, launchSeededStore } from '../../../tests/store/storeHarness';
 
 const FIELDS = { severity: 'major', description: 'Dent', quantity: 1, notes: '' };
@@ -142,4 +142,22 @@ it('keeps a pending camera result for a retry when a failed photo takes the last
   await flushBackgroundWork();
 
   expect(getState().editor.photos).toHaveLength(10);
+});
+
+describe('a cleared cache', () => {
+  it('imports a photo while a thumbnail is still being rebuilt', async () => {
+    const photo = buildPhoto();
+    const inspection = buildInspection({ generalPhotos: [photo] });
+    const store = await launchSeededStore([inspection]);
+    store.device.deferCalls(
+      ({ method, target }) => method === 'resizeImage' && target.endsWith(photo.filePath),
+    );
+    void store.actions.getPhotoUri(photo, 'thumbnail');
+    await flushBackgroundWork();
+
+    store.actions.openDefectEditor(inspection.id);
+    await addPhoto(store);
+
+    expect(store.getState().editor.photos).toHaveLength(1);
+  });
 });
