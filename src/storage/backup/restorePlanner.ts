@@ -77,6 +77,8 @@ export function createRestorePlanner(
   function isPresent(inspection: Inspection, phoneInspection: Inspection | undefined): boolean {
     const copyHashes = copyHashesBySourceId.get(inspection.id) ?? [];
     if (!phoneInspection && copyHashes.length === 0) return false;
+    // The usual case, and far cheaper than two digests.
+    if (JSON.stringify(phoneInspection) === JSON.stringify(inspection)) return true;
     const contentHash = getContentHash(inspection);
     return (
       copyHashes.includes(contentHash) ||
