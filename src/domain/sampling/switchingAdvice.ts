@@ -1,7 +1,7 @@
 import type { Inspection } from '../inspection/inspection';
 import { sortInspections } from '../inspection/inspectionOrder';
+import { filterBySupplier } from '../inspection/supplierFilter';
 import { getVerdict } from '../inspection/verdict';
-import { normalizeSearchText } from '../text/searchText';
 import type { InspectionType } from './parameters';
 
 export type SwitchingRule =
@@ -32,6 +32,8 @@ export interface NextLot {
   inspectionDate: string;
 }
 
+const REDUCED_STREAK_LENGTH = 10;
+
 function getSeriesLot(inspection: Inspection): SeriesLot {
   const { outcome, classResults } = getVerdict(inspection);
   if (outcome === 'reject') return { inspection, result: 'rejected' };
@@ -41,14 +43,11 @@ function getSeriesLot(inspection: Inspection): SeriesLot {
 
 /** Returns the supplier's original inspections up to the date of `nextLot`, newest first. */
 function getSeries(inspections: readonly Inspection[], nextLot: NextLot): Inspection[] {
-  const supplierKey = normalizeSearchText(nextLot.supplier);
-  if (supplierKey === '') return [];
-  const series = inspections.filter(
-    ({ status, earlierInspection, inspectionDate, supplier }) =>
+  const series = filterBySupplier(inspections, nextLot.supplier).filter(
+    ({ status, earlierInspection, inspectionDate }) =>
       status === 'completed' &&
       earlierInspection === null &&
-      inspectionDate <= nextLot.inspectionDate &&
-      normalizeSearchText(supplier) === supplierKey,
+      inspectionDate <= nextLot.inspectionDate,
   );
   // A restored copy and the record that it was kept beside are one lot.
   const ids = new Set(series.map(({ id }) => id));
@@ -70,8 +69,9 @@ function getNormalAdvice(run: SeriesLot[]): SwitchingAdvice | null {
   if (recentLots.filter(isRejected).length >= 2) {
     return { rule: 'normalToTightened', inspectionType: 'tightened', lots: recentLots };
   }
-  if (hasAcceptedStreak(run, 10)) {
-    return { rule: 'normalToReduced', inspectionType: 'reduced', lots: run.slice(0, 10) };
+  if (hasAcceptedStreak(run, REDUCED_STREAK_LENGTH)) {
+    const lots = run.slice(0, REDUCED_STREAK_LENGTH);
+    return { rule: 'normalToReduced', inspectionType: 'reduced', lots };
   }
   return null;
 }
@@ -109,5 +109,7 @@ export function getSwitchingAdvice(
   if (!currentType) return null;
   const runEndIndex = series.findIndex(({ inspectionType }) => inspectionType !== currentType);
   const run = runEndIndex === -1 ? series : series.slice(0, runEndIndex);
-  return ADVICE_FUNCTIONS[currentType](run.map(getSeriesLot));
+  // Only the rule to discontinue looks at a whole run.
+  const lots = currentType === 'tightened' ? run : run.slice(0, REDUCED_STREAK_LENGTH);
+  return ADVICE_FUNCTIONS[currentType](lots.map(getSeriesLot));
 }

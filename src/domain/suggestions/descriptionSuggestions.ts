@@ -1,4 +1,5 @@
 import type { Inspection } from '../inspection/inspection';
+import { filterBySupplier } from '../inspection/supplierFilter';
 import { normalizeSearchText } from '../text/searchText';
 import { guessProductType, PRODUCT_TYPES } from './productTypes';
 
@@ -17,10 +18,17 @@ function rankDescriptions(inspections: readonly Inspection[]): string[] {
       useCounts.set(description, (useCounts.get(description) ?? 0) + 1);
     }
   }
-  return [...useCounts]
-    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
-    .slice(0, MAX_HISTORY_LENGTH)
-    .map(([description]) => description);
+  // Grouped by count: there are a few distinct counts to sort, but thousands of descriptions.
+  const groups = new Map<number, string[]>();
+  useCounts.forEach((count, description) => {
+    const group = groups.get(count);
+    if (group) group.push(description);
+    else groups.set(count, [description]);
+  });
+  return [...groups]
+    .sort(([firstCount], [secondCount]) => secondCount - firstCount)
+    .flatMap(([, descriptions]) => descriptions)
+    .slice(0, MAX_HISTORY_LENGTH);
 }
 
 /**
@@ -31,11 +39,8 @@ export function createDescriptionIndex(
   inspection: Inspection,
   allInspections: readonly Inspection[],
 ): DescriptionIndex {
-  const supplier = normalizeSearchText(inspection.supplier);
   const otherInspections = allInspections.filter(({ id }) => id !== inspection.id);
-  const supplierInspections = otherInspections.filter(
-    (other) => supplier !== '' && normalizeSearchText(other.supplier) === supplier,
-  );
+  const supplierInspections = filterBySupplier(otherInspections, inspection.supplier);
   const history = new Set(
     [supplierInspections, [inspection], otherInspections].flatMap(rankDescriptions),
   );
