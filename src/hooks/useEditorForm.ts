@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect } from 'react';
 import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
@@ -14,7 +14,8 @@ export function useEditorForm<Values extends EditorForm['values'], Output>(
   const { setEditorValues } = useActions();
   const form = useForm<Values, unknown, Output>({
     defaultValues: session.form.values as DefaultValues<Values>,
-    resolver: valibotResolver(schema),
+    // The package's valibot resolver would bundle a second, CommonJS copy of valibot.
+    resolver: standardSchemaResolver(schema),
   });
   const { subscribe } = form;
 

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -39,7 +39,7 @@ function CartonCountForm({ inspection }: { inspection: Inspection }): ReactEleme
   const schema = createCartonCountSchema(inspection.lotSize);
   const { control, handleSubmit } = useForm({
     defaultValues: { cartonCount: String(storedCount ?? '') },
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
   });
   const typed = v.safeParse(schema, useWatch({ control }));
   const isUnchanged = typed.success && typed.output.cartonCount === storedCount;

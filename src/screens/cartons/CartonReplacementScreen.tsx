@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -28,7 +28,7 @@ function CartonReplacementForm({
   const [schema] = useState(() => createCartonReplacementSchema(sample));
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { oldNumber: String(cartonNumber ?? ''), newNumber: '' },
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
   });
 
   return (
