@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
@@ -8,12 +8,19 @@ interface ChipRowProps {
   label: string;
   isRadioGroup?: boolean;
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 /** Scrolls horizontally, through the 16-point padding of the card or screen that holds it. */
-export function ChipRow({ label, isRadioGroup = false, children }: ChipRowProps): ReactElement {
+export function ChipRow({
+  label,
+  isRadioGroup = false,
+  children,
+  ref,
+}: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

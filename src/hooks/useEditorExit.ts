@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { isRefusal, REFUSAL_MESSAGES } from '../domain/inspection/refusal';
 import { formatCount } from '../domain/text/numbers';
-import { useAppStore } from '../providers/AppStoreProvider';
+import { useAppState, useAppStore } from '../providers/AppStoreProvider';
 import { useDialog } from '../providers/DialogProvider';
 import { useServices } from '../providers/ServicesProvider';
 import { findInspection } from '../store/appState';
@@ -32,6 +32,7 @@ export function useEditorExit(session: EditorSession): EditorExit {
   const { haptics } = useServices();
   const dialog = useDialog();
   const editorId = session.id;
+  const isDirty = useAppState(({ editor }) => editor?.id === editorId && isEditorDirty(editor));
 
   async function confirmDiscard(): Promise<boolean> {
     // A saved form has closed its editor, but this screen may not have rendered since.
@@ -50,7 +51,7 @@ export function useEditorExit(session: EditorSession): EditorExit {
     return isConfirmed;
   }
 
-  usePreventRemove(isEditorDirty(session), ({ data }) => {
+  usePreventRemove(isDirty, ({ data }) => {
     void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
@@ -38,6 +38,7 @@ export function DescriptionField({
   // Fixed at mount: iOS replaces the native input, and drops its focus, when this changes.
   const [isMultiline] = useState(value.length > MAX_SINGLE_LINE_LENGTH);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const chipRowRef = useRef<ScrollView>(null);
   const suggestions = suggestDescriptions(index, query);
 
   return (
@@ -54,13 +55,14 @@ export function DescriptionField({
         error={fieldState.error?.message}
         onBlur={onBlur}
         onChangeText={(text) => {
+          // The best match is the first chip.
+          chipRowRef.current?.scrollTo({ x: 0, animated: false });
           setQuery(text);
           onChange(text);
         }}
       />
       {suggestions.length > 0 && (
-        // The key scrolls the row back to its best match.
-        <ChipRow key={query} label="Suggested descriptions">
+        <ChipRow ref={chipRowRef} label="Suggested descriptions">
           {query === '' && (
             <IconButton
               variant="tinted"
