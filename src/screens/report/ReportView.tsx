@@ -17,7 +17,7 @@ import { useReportExport } from './useReportExport';
 import { useReportFile } from './useReportFile';
 
 /** At 100% text. With less room than this, the two buttons stack. */
-const MIN_BUTTON_WIDTH = 136;
+const MIN_BUTTON_WIDTH = 144;
 
 interface ReportViewProps {
   inspection: Inspection;
