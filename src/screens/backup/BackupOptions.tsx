@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ContentCells } from '../../components/backup/ContentCells';
-import { formatSpaceRequest, type ProblemText } from '../../components/backup/problemTexts';
+import { formatSpaceRequest, type ProblemText } from '../../components/problemTexts';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { SHARE_PROBLEM_TEXTS } from '../../components/backup/problemTexts';
+import { SHARE_PROBLEM_TEXTS } from '../../components/problemTexts';
 import type { BackupScope } from '../../domain/backup/backupScope';
 import { useCancellableJob } from '../../hooks/useCancellableJob';
 import { useActions } from '../../providers/AppStoreProvider';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { SHARE_PROBLEM_TEXTS, type ProblemText } from '../../components/backup/problemTexts';
+import { SHARE_PROBLEM_TEXTS, type ProblemText } from '../../components/problemTexts';
 import type { ReportExport } from '../../domain/inspection/reportExport';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';

@@ -1,4 +1,4 @@
-import { formatSpaceRequest, type ProblemText } from '../../components/backup/problemTexts';
+import { formatSpaceRequest, type ProblemText } from '../../components/problemTexts';
 import type { RestoredSettingName, RestoredSettings } from '../../domain/backup/restoredSettings';
 import { MAX_RESTORED_RECORD_BYTE_COUNT } from '../../domain/inspection/limits';
 import { formatByteCount, formatCount } from '../../domain/text/numbers';

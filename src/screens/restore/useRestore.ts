@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import type { ProblemText } from '../../components/backup/problemTexts';
+import type { ProblemText } from '../../components/problemTexts';
 import { useCancellableJob } from '../../hooks/useCancellableJob';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { SHARE_PROBLEM_TEXTS } from '../../components/backup/problemTexts';
+import { SHARE_PROBLEM_TEXTS } from '../../components/problemTexts';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';

@@ -1,5 +1,5 @@
-import { formatByteCount } from '../../domain/text/numbers';
-import type { ShareResult } from '../../storage/shareFile';
+import { formatByteCount } from '../domain/text/numbers';
+import type { ShareResult } from '../storage/shareFile';
 
 export interface ProblemText {
   title: string;
