@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { Sheet, type SheetProps } from './Sheet';
+import { Sheet, type SheetHandle, type SheetProps } from './Sheet';
 
 export interface MenuAction {
   label: string;
@@ -19,8 +19,9 @@ export function MenuSheet({
   actions,
   ...sheetProps
 }: SheetProps & { actions: readonly MenuAction[] }): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} ref={sheetRef}>
       <View style={styles.list}>
         {actions.map(({ label, description, icon, isDestructive, onPress }) => (
           <ListRow
@@ -31,10 +32,7 @@ export function MenuSheet({
             icon={icon}
             tone={isDestructive ? 'critical' : 'default'}
             hasChevron={false}
-            onPress={() => {
-              sheetProps.onClose();
-              onPress();
-            }}
+            onPress={() => sheetRef.current?.slideDown(onPress)}
           />
         ))}
       </View>

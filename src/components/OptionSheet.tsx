@@ -1,14 +1,14 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../providers/ServicesProvider';
 import { radius, sizes, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Sheet, type SheetProps } from './Sheet';
+import { Sheet, type SheetHandle, type SheetProps } from './Sheet';
 import { Touchable } from './Touchable';
 
-export interface SheetOption<Value extends string> {
+interface SheetOption<Value extends string> {
   value: Value;
   label: string;
   description?: string;
@@ -29,8 +29,9 @@ export function OptionSheet<Value extends string>({
 }: OptionSheetProps<Value>): ReactElement {
   const { tones } = useTheme();
   const { haptics } = useServices();
+  const sheetRef = useRef<SheetHandle>(null);
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} ref={sheetRef}>
       <View role="radiogroup" aria-label={sheetProps.title} style={styles.list}>
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -43,8 +44,8 @@ export function OptionSheet<Value extends string>({
               accessibilityHint={option.description}
               onPress={() => {
                 haptics.playEffect('selection');
-                sheetProps.onClose();
                 onChange(option.value);
+                sheetRef.current?.slideDown();
               }}
               style={[styles.option, isSelected && { backgroundColor: tones.primary.tint }]}
             >

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,10 +15,15 @@ import { Overlay } from './Overlay';
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called for Close, the backdrop, a swipe down and Android's back button. */
+  /** Called after the sheet has slid down, whatever started the slide. */
   onClose: () => void;
   title: string;
   message?: string;
+}
+
+export interface SheetHandle {
+  /** `onClosed` runs after `onClose`, when the sheet no longer covers what it opens. */
+  slideDown: (onClosed?: () => void) => void;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -59,14 +64,32 @@ export function Sheet({
   onClose,
   title,
   message,
+  ref,
   children,
-}: SheetProps & { children: ReactNode }): ReactElement | null {
+}: SheetProps & { ref?: Ref<SheetHandle>; children: ReactNode }): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
-  if (!isOpen) return null;
+  const onClosedRef = useRef<() => void>(undefined);
 
-  const slideDown = (): void => sheetRef.current?.close();
+  // Unlike `close`, `forceClose` cannot be interrupted by a second touch.
+  const slideDown = (): void => sheetRef.current?.forceClose();
+
+  useImperativeHandle(ref, () => ({
+    slideDown(onClosed) {
+      onClosedRef.current ??= onClosed;
+      slideDown();
+    },
+  }));
+
+  function handleClose(): void {
+    const onClosed = onClosedRef.current;
+    onClosedRef.current = undefined;
+    onClose();
+    onClosed?.();
+  }
+
+  if (!isOpen) return null;
   return (
     <Overlay label={title} onRequestClose={slideDown}>
       <BottomSheet
@@ -80,7 +103,7 @@ export function Sheet({
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
-        onClose={onClose}
+        onClose={handleClose}
         style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
       >
         <BottomSheetScrollView>

@@ -21,7 +21,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@gorhom/bottom-sheet', () => {
   const library = require('@gorhom/bottom-sheet/mock');
   class BottomSheet extends library.default {
-    close() {
+    forceClose() {
       this.props.onClose();
     }
   }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isCountingDefects, isTableAql } from '../../domain/inspection/classPlans';
@@ -8,7 +8,7 @@ import { spacing, useFontScale } from '../../theme';
 import { AppText } from '../AppText';
 import type { FieldProps } from '../Field';
 import { PickerField } from '../PickerField';
-import { Sheet } from '../Sheet';
+import { Sheet, type SheetHandle } from '../Sheet';
 import { AqlGrid, type AqlGridProps } from './AqlGrid';
 
 /** The narrowest window that holds three options to a row at the default text size. */
@@ -29,6 +29,7 @@ export function AqlPicker<Value extends ClassAql>({
 }: AqlPickerProps<Value>): ReactElement {
   const { haptics } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const sheetRef = useRef<SheetHandle>(null);
   const { width } = useWindowDimensions();
   const columnCount = width >= THREE_COLUMN_WIDTH * useFontScale() ? 3 : 2;
   const namedOptions = options.filter((option) => !isTableAql(option));
@@ -43,14 +44,15 @@ export function AqlPicker<Value extends ClassAql>({
 
   function handleChange(aql: Value): void {
     haptics.playEffect('selection');
-    setIsOpen(false);
     onChange(aql);
+    sheetRef.current?.slideDown();
   }
 
   return (
     <>
       <PickerField {...fieldProps} icon="chevron-down" onPress={() => setIsOpen(true)} />
       <Sheet
+        ref={sheetRef}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={sheetTitle}
