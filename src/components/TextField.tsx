@@ -13,17 +13,29 @@ import { MAX_FONT_SCALE, radius, sizes, spacing, typography, useTheme } from '..
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 
+/** The fraction of the limit from which a counter shows. Most texts stay far below it. */
+const COUNTER_THRESHOLD = 0.75;
+
 // `maxLength` is omitted because it breaks pinyin entry; the form's schema enforces the limit.
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLength' | 'style'> {
   value: string;
-  /** Shows a counter of code points against this limit. */
+  /** Shows a counter of code points as the text nears this limit. */
   characterLimit?: number;
+  /** Shows the counter at any length. */
+  isCounterPinned?: boolean;
   inputStyle?: StyleProp<TextStyle>;
   ref?: Ref<TextInput>;
 }
 
-function CharacterCounter({ text, limit }: { text: string; limit: number }): ReactElement {
+interface CharacterCounterProps {
+  text: string;
+  limit: number;
+  isPinned: boolean;
+}
+
+function CharacterCounter({ text, limit, isPinned }: CharacterCounterProps): ReactElement | null {
   const count = countCharacters(text);
+  if (!isPinned && count < limit * COUNTER_THRESHOLD) return null;
   return (
     <AppText variant="caption" tone={count > limit ? 'critical' : 'secondary'} isTabular>
       {`${formatNumber(count)}/${formatNumber(limit)}`}
@@ -39,6 +51,7 @@ export function TextField({
   error,
   style,
   characterLimit,
+  isCounterPinned = false,
   inputStyle,
   onFocus,
   onBlur,
@@ -49,7 +62,7 @@ export function TextField({
   const validBorderColor = isFocused ? tones.primary.color : colors.border;
   const borderColor = error ? tones.critical.color : validBorderColor;
   const counter = characterLimit !== undefined && (
-    <CharacterCounter text={inputProps.value} limit={characterLimit} />
+    <CharacterCounter text={inputProps.value} limit={characterLimit} isPinned={isCounterPinned} />
   );
   return (
     <Field

@@ -45,6 +45,7 @@ export function DefectEditor(): ReactElement {
           label="Notes"
           placeholder="Carton numbers, size, position"
           characterLimit={MAX_LONG_TEXT_LENGTH}
+          isCounterPinned
           multiline
         />
       </Card>

@@ -48,6 +48,7 @@ export function DescriptionField({
         label="Description"
         placeholder="What is wrong?"
         characterLimit={MAX_SHORT_TEXT_LENGTH}
+        isCounterPinned
         multiline={isMultiline}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"

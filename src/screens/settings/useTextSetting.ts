@@ -9,7 +9,7 @@ interface TextSettingProps {
   value: string;
   onChangeText: (text: string) => void;
   error?: string;
-  characterLimit?: number;
+  characterLimit: number;
 }
 
 /** Returns the props of a `TextField` that saves its text, trimmed, on each valid change. */
@@ -25,10 +25,8 @@ export function useTextSetting(name: TextSettingName): TextSettingProps {
   }
 
   const result = v.safeParse(textSettingSchema, typedText);
-  if (!result.success) {
-    const error = result.issues[0].message;
-    return { value: typedText, onChangeText, error, characterLimit: MAX_SHORT_TEXT_LENGTH };
-  }
+  const fieldProps = { onChangeText, characterLimit: MAX_SHORT_TEXT_LENGTH };
+  if (!result.success) return { ...fieldProps, value: typedText, error: result.issues[0].message };
   // Restoring a backup can replace the saved text while this screen is mounted.
-  return { value: result.output === savedText ? typedText : savedText, onChangeText };
+  return { ...fieldProps, value: result.output === savedText ? typedText : savedText };
 }
