@@ -1,15 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastOffset } from '../providers/ToastProvider';
 import { contentColumn, spacing, useTheme } from '../theme';
 
+const ROW_PADDING = 10;
+
 interface BottomBarProps {
-  /** Laid out in a row: give the button that fills it `flex: 1`. */
+  /** `BottomBarButton`s, laid out in a row. */
   children: ReactNode;
-  /** Receives the height without the bottom inset. */
+  /** Receives the height that the bar has above the keyboard. */
   onHeightChange?: (height: number) => void;
 }
 
@@ -18,13 +20,16 @@ export function BottomBar({ children, onHeightChange }: BottomBarProps): ReactEl
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
-  useToastOffset(height);
+  // The home indicator's inset includes its own margin. Android's navigation bar fills its inset.
+  const insetOverlap = Platform.OS === 'android' ? 0 : Math.min(bottom, ROW_PADDING);
+  const paddingBottom = bottom - insetOverlap;
+  useToastOffset(height - insetOverlap);
   return (
     <KeyboardStickyView
-      offset={{ opened: bottom }}
+      offset={{ opened: paddingBottom }}
       style={[
         styles.bar,
-        { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        { paddingBottom, paddingLeft: left, paddingRight: right },
         { backgroundColor: colors.surface, borderColor: colors.divider },
       ]}
     >
@@ -47,8 +52,8 @@ const styles = StyleSheet.create({
     ...contentColumn,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 10,
+    gap: ROW_PADDING,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    paddingVertical: ROW_PADDING,
   },
 });

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing, useTheme, type Theme, type Tone } from '../theme';
-import { AppText, getForegroundColor, type ForegroundTone } from './AppText';
+import { AppText, type ForegroundTone } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'tinted' | 'outlined' | 'destructive' | 'link';
+type ButtonVariant = 'primary' | 'tinted' | 'outlined' | 'destructive' | 'link';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -59,8 +60,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const theme = useTheme();
-  const { container, foreground } = getAppearance(theme, variant, tone);
+  const { container, foreground } = getAppearance(useTheme(), variant, tone);
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -69,7 +69,7 @@ export function Button({
       onPress={isBusy ? undefined : onPress}
       style={[styles.button, styles[size], container, style]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={getForegroundColor(theme, foreground)} />}
+      {isBusy && <Spinner tone={foreground} />}
       {!isBusy && icon && <Icon name={icon} tone={foreground} />}
       <AppText
         variant={size === 'main' ? 'input' : 'body'}

@@ -10,17 +10,25 @@ const MIN_TITLE_WIDTH = 150;
 
 interface CardHeaderProps {
   title: string;
+  caption?: string;
   /** A link at the end of the line. `accessibilityLabel` should start with `label`. */
   action?: { label: string; accessibilityLabel: string; onPress: () => void };
 }
 
-export function CardHeader({ title, action }: CardHeaderProps): ReactElement {
+export function CardHeader({ title, caption, action }: CardHeaderProps): ReactElement {
   const flexBasis = MIN_TITLE_WIDTH * useFontScale();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="heading" style={[styles.title, { flexBasis }]}>
-        {title}
-      </AppText>
+      <View style={[styles.titles, { flexBasis }]}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" tone="secondary">
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
       {action && <Button {...action} variant="link" style={styles.action} />}
     </View>
   );
@@ -28,7 +36,7 @@ export function CardHeader({ title, action }: CardHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  title: { flexGrow: 1 },
+  titles: { flexGrow: 1, gap: 2 },
   // The touch target extends into the card's padding, so the line is as high as the title.
   action: { marginVertical: -11, justifyContent: 'flex-end' },
 });

@@ -15,7 +15,6 @@ interface ChoiceButtonsProps<Value extends string> {
   value: Value | null;
   /** Also called for a press on the selected option. */
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 export function ChoiceButtons<Value extends string>({
@@ -23,7 +22,6 @@ export function ChoiceButtons<Value extends string>({
   options,
   value,
   onChange,
-  isDisabled,
 }: ChoiceButtonsProps<Value>): ReactElement {
   const { tones } = useTheme();
   const { haptics } = useServices();
@@ -38,7 +36,6 @@ export function ChoiceButtons<Value extends string>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => {
               haptics.playEffect('selection');
               onChange(option.value);

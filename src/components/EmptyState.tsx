@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface EmptyStateProps {
   icon?: IconName;
@@ -12,6 +13,8 @@ interface EmptyStateProps {
   illustration?: ReactNode;
   title: string;
   message: string;
+  /** Has a screen reader announce the title and message when they appear or change. */
+  isAlert?: boolean;
   /** The actions. */
   children?: ReactNode;
 }
@@ -22,9 +25,11 @@ export function EmptyState({
   illustration,
   title,
   message,
+  isAlert = false,
   children,
 }: EmptyStateProps): ReactElement {
   const { tones } = useTheme();
+  useAnnouncement(isAlert ? `${title}. ${message}` : undefined);
   return (
     <View style={styles.container}>
       <View style={styles.picture}>

@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Button } from './Button';
+import { useIsDialogOpen } from '../providers/DialogProvider';
+import { BottomBarButton } from './BottomBarButton';
 import { ErrorViewsContext } from './FieldError';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollScreen } from './ScrollScreen';
@@ -36,6 +37,7 @@ export function FormScreen({
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
+  const isDialogOpen = useIsDialogOpen();
   const [errorViews] = useState(() => new Set<View>());
   const [isSaving, setIsSaving] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -61,7 +63,11 @@ export function FormScreen({
     <ScrollScreen
       header={<ScreenHeader title={title} subtitle={subtitle} onCancel={onCancel} />}
       actions={
-        <Button label={saveLabel} isBusy={isSaving} onPress={handleSave} style={styles.save} />
+        <BottomBarButton
+          label={saveLabel}
+          isBusy={isSaving && !isDialogOpen}
+          onPress={handleSave}
+        />
       }
       scrollViewRef={scrollViewRef}
       contentRef={contentRef}
@@ -70,7 +76,3 @@ export function FormScreen({
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  save: { flex: 1 },
-});

@@ -30,7 +30,7 @@ describe('StorageBanner', () => {
     await press('Retry');
 
     expect(
-      await screen.findByText('Still not saved. Free some space, then retry.'),
+      await screen.findByText('Still not saved. Free up some space, then retry.'),
     ).toBeOnTheScreen();
     expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
   });

@@ -19,7 +19,7 @@ function VisibleBanner({ hasFailedWrites }: { hasFailedWrites: boolean }): React
     await actions.retryFailedWrites();
     showToast({
       message: state.getState().hasFailedWrites
-        ? 'Still not saved. Free some space, then retry.'
+        ? 'Still not saved. Free up some space, then retry.'
         : 'All changes are saved',
     });
   }
@@ -28,10 +28,10 @@ function VisibleBanner({ hasFailedWrites }: { hasFailedWrites: boolean }): React
   const content = hasFailedWrites
     ? {
         title: 'Not enough storage',
-        message: 'Changes are not saved yet. Free some space without closing Lotmark.',
+        message: 'Changes are not saved yet. Free up some space without closing Lotmark.',
         actions: [{ label: 'Retry', onPress: () => void retryWrites() }],
       }
-    : { message: 'Storage is almost full. Free some space to keep adding photos.' };
+    : { message: 'Storage is almost full. Free up some space to keep adding photos.' };
   return (
     <View style={{ backgroundColor: tones[tone].tint }}>
       <Notice

@@ -70,13 +70,14 @@ function createDialogApi(setDialog: (dialog: DialogProps | null) => void): Dialo
 }
 
 const DialogContext = createContext<DialogApi | null>(null);
+const IsDialogOpenContext = createContext(false);
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
   const [dialog, setDialog] = useState<DialogProps | null>(null);
   const [api] = useState(() => createDialogApi(setDialog));
   return (
     <DialogContext value={api}>
-      {children}
+      <IsDialogOpenContext value={dialog !== null}>{children}</IsDialogOpenContext>
       {dialog && <Dialog {...dialog} />}
     </DialogContext>
   );
@@ -84,6 +85,10 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
 
 export function useDialog(): DialogApi {
   const api = use(DialogContext);
-  if (!api) throw new Error('useDialog must be called inside a DialogProvider');
+  if (!api) throw new Error('useDialog requires a DialogProvider ancestor');
   return api;
+}
+
+export function useIsDialogOpen(): boolean {
+  return use(IsDialogOpenContext);
 }

@@ -50,7 +50,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
 export function useToast(): ToastApi {
   const api = use(ToastContext);
-  if (!api) throw new Error('useToast must be called inside a ToastProvider');
+  if (!api) throw new Error('useToast requires a ToastProvider ancestor');
   return api;
 }
 

@@ -5,7 +5,6 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
-import { useAnnouncement } from '../useAnnouncement';
 
 interface JobProgressProps {
   icon: IconName;
@@ -17,9 +16,8 @@ interface JobProgressProps {
 
 /** Cancel is not in the bottom bar, where a double tap on the starting button would press it. */
 export function JobProgress({ icon, title, fraction, onCancel }: JobProgressProps): ReactElement {
-  useAnnouncement(title);
   return (
-    <EmptyState icon={icon} title={title} message="Keep Lotmark open until it finishes.">
+    <EmptyState icon={icon} title={title} message="Keep Lotmark open until it finishes." isAlert>
       <ProgressBar label={title} fraction={fraction} />
       <AppText aria-hidden weight="semibold" tone="secondary" isTabular isCentered>
         {Math.round(fraction * 100)}%

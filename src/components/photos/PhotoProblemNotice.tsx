@@ -39,7 +39,10 @@ function getProblemText(problem: PhotoProblem, failedCount: number, limit: numbe
           'Tap Camera or Gallery to try again. A photo kept in the cloud needs a connection.',
       };
     case 'storageFull':
-      return { title: 'Not enough storage', message: `${notAdded} Free some space, then retry.` };
+      return {
+        title: 'Not enough storage',
+        message: `${notAdded} Free up some space, then retry.`,
+      };
     case 'unreadable':
       return { title: 'Photo could not be read', message: `${notAdded} Retry, or use another.` };
     case 'limitExceeded':
@@ -56,7 +59,9 @@ export function PhotoProblemNotice({ session }: { session: EditorSession }): Rea
   const failedCount = session.failedImages.length;
   const hasRoom = getFreePhotoSlotCount(session) > 0;
   const retryActions =
-    failedCount > 0 && hasRoom ? [{ label: 'Retry', onPress: () => actions.retryFailedImages() }] : [];
+    failedCount > 0 && hasRoom
+      ? [{ label: 'Retry', onPress: () => actions.retryFailedImages() }]
+      : [];
   const problem = session.photoProblem === 'limitExceeded' && hasRoom ? null : session.photoProblem;
 
   if (problem === null) {

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ContentCells } from '../../components/backup/ContentCells';
 import { formatSpaceRequest, type ProblemText } from '../../components/problemTexts';
-import { Button } from '../../components/Button';
+import { BottomBarButton } from '../../components/BottomBarButton';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import {
@@ -56,12 +56,11 @@ export function BackupOptions({
     <ScrollScreen
       header={header}
       actions={
-        <Button
+        <BottomBarButton
           label="Create backup"
           icon="archive-outline"
           isDisabled={isRangeEmpty}
           onPress={onStart}
-          style={styles.action}
         />
       }
     >
@@ -69,9 +68,7 @@ export function BackupOptions({
       {children}
       {isRangeEmpty && <Notice isAlert message="No inspection has a date in this range." />}
       <Card>
-        <AppText role="heading" variant="heading">
-          In this backup
-        </AppText>
+        <CardHeader title="In this backup" />
         <ContentCells counts={counts} />
         <AppText variant="caption" tone="secondary">
           One file, with your settings. Restore it in Lotmark on this phone or another.
@@ -85,7 +82,3 @@ export function BackupOptions({
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flex: 1 },
-});

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { BottomBarButton } from '../../components/BottomBarButton';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatByteCount, formatCount } from '../../domain/text/numbers';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';
@@ -41,8 +39,6 @@ export function BackupReady({ header, file, wasShared, onShare }: BackupReadyPro
   const actions = useActions();
   const { haptics } = useServices();
   const { showToast } = useToast();
-  const content = wasShared ? SHARED_CONTENT : READY_CONTENT;
-  useAnnouncement(content.title);
 
   function confirmSaved(): void {
     if (!navigation.isFocused()) return;
@@ -54,17 +50,11 @@ export function BackupReady({ header, file, wasShared, onShare }: BackupReadyPro
 
   const buttons = wasShared ? (
     <>
-      <Button
-        label="Share again"
-        variant="outlined"
-        size="main"
-        onPress={onShare}
-        style={styles.action}
-      />
-      <Button label="Yes, it is saved" onPress={confirmSaved} style={styles.action} />
+      <BottomBarButton label="Share again" variant="outlined" onPress={onShare} />
+      <BottomBarButton label="Yes, it is saved" onPress={confirmSaved} />
     </>
   ) : (
-    <Button label="Save or share" icon="share-outline" onPress={onShare} style={styles.action} />
+    <BottomBarButton label="Save or share" icon="share-outline" onPress={onShare} />
   );
 
   return (
@@ -81,7 +71,7 @@ export function BackupReady({ header, file, wasShared, onShare }: BackupReadyPro
           message="What is no longer on this phone may be in an older backup, so keep those too."
         />
       )}
-      <EmptyState {...content} />
+      <EmptyState {...(wasShared ? SHARED_CONTENT : READY_CONTENT)} isAlert />
       <Card isFlush>
         <ListRow
           icon="archive-outline"
@@ -92,7 +82,3 @@ export function BackupReady({ header, file, wasShared, onShare }: BackupReadyPro
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

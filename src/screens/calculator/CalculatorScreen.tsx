@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { BottomBarButton } from '../../components/BottomBarButton';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -58,11 +58,7 @@ export function CalculatorScreen(): ReactElement {
   return (
     <ScrollScreen
       actions={
-        <Button
-          label="Start inspection with this plan"
-          onPress={startInspection}
-          style={styles.start}
-        />
+        <BottomBarButton label="Start inspection with this plan" onPress={startInspection} />
       }
     >
       <CalculatorInputsCard lotSizeRef={lotSizeRef} isLotSizeRequired={isLotSizeRequired} />
@@ -70,7 +66,3 @@ export function CalculatorScreen(): ReactElement {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  start: { flex: 1 },
-});

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { spacing, useTheme } from '../../theme';
+import { Spinner } from '../../components/Spinner';
+import { spacing } from '../../theme';
 
 export function LoadingFooter(): ReactElement {
-  const { tones } = useTheme();
   return (
     <View style={styles.footer}>
-      <ActivityIndicator aria-hidden color={tones.primary.color} />
+      <Spinner />
       <AppText tone="secondary" isCentered>
         Loading older inspections…
       </AppText>

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
-import { radius, sizes, spacing } from '../../theme';
+import { radius, sizes, spacing, useFontScale } from '../../theme';
 
 const LABEL = 'Search title or supplier';
+/** Above it, `LABEL` does not fit in the input as its placeholder. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface SearchFieldProps {
   value: string;
@@ -15,13 +17,13 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ value, onChange, onFocus }: SearchFieldProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.container}>
       <TextField
         label={LABEL}
         isLabelHidden
-        placeholder={fontScale > 1.3 ? 'Search' : LABEL}
+        placeholder={fontScale > MAX_LABEL_FONT_SCALE ? 'Search' : LABEL}
         value={value}
         onChangeText={onChange}
         onFocus={onFocus}

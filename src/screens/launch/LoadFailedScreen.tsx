@@ -13,7 +13,7 @@ export function LoadFailedScreen(): ReactElement {
         icon="file-tray-full-outline"
         tone="warning"
         title="Could not open your inspections"
-        message="Lotmark has changed nothing. If Retry does not help, free some space and restart the phone. Do not uninstall the app: that erases your inspections."
+        message="Lotmark has changed nothing. If Retry does not help, free up some space and restart the phone. Do not uninstall the app: that erases your inspections."
       >
         <Button label="Retry" icon="refresh" onPress={() => void actions.launch()} />
       </EmptyState>

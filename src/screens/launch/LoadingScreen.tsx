@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Logo } from '../../components/Logo';
-import { useTheme } from '../../theme';
+import { Spinner } from '../../components/Spinner';
 import { LaunchLayout } from './LaunchLayout';
 
 export function LoadingScreen(): ReactElement {
-  const { tones } = useTheme();
   return (
     <LaunchLayout>
       <EmptyState
@@ -15,7 +13,7 @@ export function LoadingScreen(): ReactElement {
         title="Lotmark"
         message="Opening your inspections…"
       >
-        <ActivityIndicator accessible accessibilityLabel="Loading" color={tones.primary.color} />
+        <Spinner label="Loading" />
       </EmptyState>
     </LaunchLayout>
   );

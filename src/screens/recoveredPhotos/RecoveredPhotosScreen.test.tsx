@@ -43,7 +43,7 @@ describe('RecoveredPhotosScreen', () => {
     await press('Photo 1');
     await press('Share');
 
-    expect((await findDialog()).getByText('Sharing did not start')).toBeOnTheScreen();
+    expect((await findDialog()).getByText('Sharing is not available')).toBeOnTheScreen();
   });
 
   it('closes the sheet on Close', async () => {

@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
+import { BottomBarButton } from '../../components/BottomBarButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
+import { SHARE_PROBLEM_TEXTS } from '../../components/problemTexts';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -34,13 +36,8 @@ export function RecoveredPhotosScreen({
   async function shareFile(fileName: string): Promise<void> {
     // The sheet would cover the system's share sheet on iOS.
     setOpenFileName(null);
-    const result = await actions.shareRecoveredFile(fileName);
-    if (result !== 'sheetClosed') {
-      await showMessage({
-        title: 'Sharing did not start',
-        message: 'The file is still on this phone. Try again.',
-      });
-    }
+    const problem = SHARE_PROBLEM_TEXTS[await actions.shareRecoveredFile(fileName)];
+    if (problem) await showMessage(problem);
   }
 
   if (fileNames.length === 0) {
@@ -63,13 +60,11 @@ export function RecoveredPhotosScreen({
       header={header}
       footer={
         <BottomBar>
-          <Button
+          <BottomBarButton
             label="Delete all"
             icon="trash-outline"
             variant="destructive"
-            size="main"
             onPress={() => void deleteFiles(fileNames)}
-            style={styles.deleteButton}
           />
         </BottomBar>
       }
@@ -115,5 +110,4 @@ const styles = StyleSheet.create({
   explanation: { padding: spacing.xs, paddingBottom: spacing.sm },
   tile: { padding: spacing.xs },
   preview: { aspectRatio: 1 },
-  deleteButton: { flex: 1 },
 });

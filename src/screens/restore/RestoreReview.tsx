@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
-import { Button } from '../../components/Button';
+import { BottomBarButton } from '../../components/BottomBarButton';
 import { Screen } from '../../components/Screen';
 import type { Inspection } from '../../domain/inspection/inspection';
 import type { RestoreConflict } from '../../storage/backup/restorePlanner';
@@ -89,11 +89,10 @@ export function RestoreReview({ header, preview, onRestore }: RestoreReviewProps
       header={header}
       footer={
         <BottomBar>
-          <Button
+          <BottomBarButton
             label="Restore"
             icon="arrow-undo-outline"
             onPress={() => onRestore(keepBothIds)}
-            style={styles.action}
           />
         </BottomBar>
       }
@@ -115,5 +114,4 @@ const styles = StyleSheet.create({
   list: { paddingBottom: spacing.sm },
   item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   heading: { paddingTop: spacing.sm },
-  action: { flex: 1 },
 });

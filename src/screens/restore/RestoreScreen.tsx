@@ -1,35 +1,28 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { JobProgress } from '../../components/backup/JobProgress';
-import { Button } from '../../components/Button';
+import { BottomBarButton, type BottomBarButtonProps } from '../../components/BottomBarButton';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { formatCount } from '../../domain/text/numbers';
 import type { RootScreenProps } from '../../navigation/routes';
 import { hasChanges, RestoreReview } from './RestoreReview';
+import { formatAddedCount } from './restoreTexts';
 import { useRestore } from './useRestore';
 
 const HEADER = <ScreenHeader title="Restore" />;
 
 interface StepLayoutProps {
-  action?: ComponentProps<typeof Button>;
+  action?: BottomBarButtonProps;
   children: ReactNode;
 }
 
 function StepLayout({ action, children }: StepLayoutProps): ReactElement {
   return (
-    <ScrollScreen header={HEADER} actions={action && <Button style={styles.action} {...action} />}>
+    <ScrollScreen header={HEADER} actions={action && <BottomBarButton {...action} />}>
       {children}
     </ScrollScreen>
   );
-}
-
-function Outcome(props: ComponentProps<typeof EmptyState>): ReactElement {
-  useAnnouncement(`${props.title}. ${props.message}`);
-  return <EmptyState {...props} />;
 }
 
 export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): ReactElement {
@@ -72,7 +65,8 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
         <RestoreReview header={HEADER} preview={step.preview} onRestore={restoreBackup} />
       ) : (
         <StepLayout action={doneAction}>
-          <Outcome
+          <EmptyState
+            isAlert
             icon="checkmark"
             tone="accept"
             title="Nothing to restore"
@@ -89,27 +83,20 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
     case 'failed':
       return (
         <StepLayout action={chooseAction}>
-          <Outcome icon="alert-circle-outline" tone="critical" {...step.problem} />
+          <EmptyState isAlert icon="alert-circle-outline" tone="critical" {...step.problem} />
         </StepLayout>
       );
     case 'restored':
       return (
         <StepLayout action={doneAction}>
-          <Outcome
+          <EmptyState
+            isAlert
             icon="checkmark"
             tone="accept"
             title="Restore complete"
-            message={
-              step.addedCount === 0
-                ? 'No inspection was added.'
-                : `${formatCount(step.addedCount, 'inspection was', 'inspections were')} added.`
-            }
+            message={formatAddedCount(step.addedCount)}
           />
         </StepLayout>
       );
   }
 }
-
-const styles = StyleSheet.create({
-  action: { flex: 1 },
-});

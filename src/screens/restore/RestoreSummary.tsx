@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ContentCells } from '../../components/backup/ContentCells';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Icon, type IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -43,9 +44,7 @@ export function RestoreSummary({ preview, keepBothIds }: RestoreSummaryProps): R
   return (
     <View style={styles.summary}>
       <Card>
-        <AppText role="heading" variant="heading">
-          Will be added
-        </AppText>
+        <CardHeader title="Will be added" />
         <ContentCells counts={counts} />
         <Detail
           icon="shield-checkmark-outline"

@@ -60,16 +60,17 @@ export function getOpenFailureText(failure: BackupFailure): ProblemText {
   };
 }
 
+export function formatAddedCount(addedCount: number): string {
+  if (addedCount === 0) return 'No inspection was added.';
+  return `${formatCount(addedCount, 'inspection was', 'inspections were')} added.`;
+}
+
 export function getRestoreFailureText(failure: BackupFailure, addedCount: number): ProblemText {
   const isDiskFull = failure.reason === 'storageFull';
-  const outcome =
-    addedCount === 0
-      ? 'No inspection was added.'
-      : `${formatCount(addedCount, 'inspection was', 'inspections were')} added in full.`;
   const advice = isDiskFull ? 'Free up some space, then restore' : 'Restore';
   return {
     title: isDiskFull ? 'Not enough storage' : 'The restore stopped',
-    message: `${outcome} ${advice} the same backup again to finish.`,
+    message: `${formatAddedCount(addedCount)} ${advice} the same backup again to finish.`,
   };
 }
 

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 
-import { useTheme } from '../../theme';
+import { useFontScale, useTheme } from '../../theme';
 import { GridCell, TABLE_MAX_FONT_SCALE } from './GridCell';
 import { getScrollOffset } from './scrollOffset';
 import { getCellHighlight, type Highlight, type TableModel } from './tableModels';
@@ -16,7 +16,7 @@ const ROW_HEIGHT = 32;
 /** Scrolls both ways under a fixed header row and first column, and opens at the lookup's cell. */
 export function LookupTable({ model }: { model: TableModel }): ReactElement {
   const { colors } = useTheme();
-  const scale = Math.min(useWindowDimensions().fontScale, TABLE_MAX_FONT_SCALE);
+  const scale = useFontScale(TABLE_MAX_FONT_SCALE);
   const verticalRef = useRef<ScrollView>(null);
   const horizontalRef = useRef<Animated.ScrollView>(null);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });

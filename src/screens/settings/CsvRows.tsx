@@ -1,16 +1,15 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { SHARE_PROBLEM_TEXTS } from '../../components/problemTexts';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Spinner } from '../../components/Spinner';
 import type { CsvTableName } from '../../domain/csv/csvTables';
 import { formatCount } from '../../domain/text/numbers';
 import { useCancellableJob } from '../../hooks/useCancellableJob';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
-import { useTheme } from '../../theme';
 
 const TABLES = [
   { name: 'inspections', icon: 'grid-outline', subtitle: 'Plan, counts and verdict, for Excel' },
@@ -20,7 +19,6 @@ const TABLES = [
 export function CsvRows(): ReactElement {
   const actions = useActions();
   const { showMessage } = useDialog();
-  const { tones } = useTheme();
   const { runJob } = useCancellableJob();
   const isEmpty = useAppState((state) => state.inspections.length === 0);
   const unreadableCount = useAppState((state) => state.unreadableInspectionIds.length);
@@ -53,11 +51,7 @@ export function CsvRows(): ReactElement {
             onPress={() => runJob(() => shareCsv(name))}
             trailing={
               busyTableName === name ? (
-                <ActivityIndicator
-                  accessible
-                  accessibilityLabel="Exporting"
-                  color={tones.primary.color}
-                />
+                <Spinner label="Exporting" />
               ) : (
                 <Icon name="share-outline" size={18} tone="secondary" />
               )

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import type { Settings } from '../../domain/settings/settings';
 import { formatDate } from '../../domain/text/dates';
 import { useAppState } from '../../providers/AppStoreProvider';
 import { spacing } from '../../theme';
-import { CardHeading } from './CardHeading';
 import { CsvRows } from './CsvRows';
 import { StorageCard } from './StorageCard';
 
@@ -28,7 +28,7 @@ export function DataSection(): ReactElement {
     <>
       <Card isFlush>
         <View style={styles.heading}>
-          <CardHeading title="Your data" caption="Keep a copy in case this phone is lost." />
+          <CardHeader title="Your data" caption="Keep a copy in case this phone is lost." />
         </View>
         <ListRow
           icon="archive-outline"

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { ClassAqlRows } from '../../components/plan/ClassAqlRows';
 import { LevelControl } from '../../components/plan/LevelControl';
 import { hasInspectedClass } from '../../domain/inspection/classPlans';
 import type { Settings } from '../../domain/settings/settings';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
-import { CardHeading } from './CardHeading';
 
 export function DefaultPlanCard(): ReactElement {
   const { updateSettings } = useActions();
@@ -22,7 +22,7 @@ export function DefaultPlanCard(): ReactElement {
 
   return (
     <Card>
-      <CardHeading title="Default sampling plan" caption="Applies to new inspections only." />
+      <CardHeader title="Default sampling plan" caption="Applies to new inspections only." />
       <LevelControl value={defaultPlan.level} onChange={(level) => changePlan({ level })} />
       <ClassAqlRows
         aqls={defaultPlan}

@@ -23,7 +23,7 @@ const PROBLEM_TEXTS: Record<LogoProblem, { title: string; message?: string }> = 
     title: 'No logo was added',
     message: 'Try again. A picture kept in the cloud needs a connection.',
   },
-  storageFull: { title: 'Not enough storage', message: 'Free some space, then try again.' },
+  storageFull: { title: 'Not enough storage', message: 'Free up some space, then try again.' },
   unreadable: { title: 'Picture could not be read', message: 'Choose a PNG or JPEG picture.' },
 };
 

@@ -3,9 +3,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Icon, type IconName } from '../../components/Icon';
 import { spacing } from '../../theme';
-import { CardHeading } from './CardHeading';
 
 const STATEMENTS: readonly { icon: IconName; text: string }[] = [
   {
@@ -28,7 +28,7 @@ const STATEMENTS: readonly { icon: IconName; text: string }[] = [
 export function PrivacyCard(): ReactElement {
   return (
     <Card>
-      <CardHeading title="Privacy" caption="No account, no ads, no tracking." />
+      <CardHeader title="Privacy" caption="No account, no ads, no tracking." />
       {STATEMENTS.map(({ icon, text }) => (
         <View key={icon} style={styles.statement}>
           <Icon name={icon} tone="primary" />

@@ -3,12 +3,12 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
-import { CardHeading } from './CardHeading';
 import { LogoField } from './LogoField';
 import { useTextSetting } from './useTextSetting';
 
@@ -45,7 +45,7 @@ export function ReportCard(): ReactElement {
 
   return (
     <Card>
-      <CardHeading title="Your reports" caption="Printed on the cover. All optional." />
+      <CardHeader title="Your reports" caption="Printed on the cover. All optional." />
       <TextField
         {...inspectorName}
         label="Inspector name"

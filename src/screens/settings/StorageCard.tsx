@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { formatByteCount } from '../../domain/text/numbers';
 import { useActions } from '../../providers/AppStoreProvider';
 import type { StorageUsage } from '../../store/backupActions';
 import { spacing } from '../../theme';
-import { CardHeading } from './CardHeading';
 
 const ROWS = [
   { label: 'Photos', field: 'photoByteCount' },
@@ -35,7 +35,7 @@ export function StorageCard(): ReactElement {
 
   return (
     <Card>
-      <CardHeading title="Storage" caption="Back up old inspections before deleting them." />
+      <CardHeader title="Storage" caption="Back up old inspections before deleting them." />
       {ROWS.map(({ label, field }) => {
         const text = formatMeasurement(measurement, field);
         return (

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useCancellableJob } from '../../hooks/useCancellableJob';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import type { LogoProblem } from '../../store/logoActions';
@@ -18,7 +19,7 @@ export function useLogoPicker(): LogoPicker {
   const [isPicking, setIsPicking] = useState(false);
   const [problem, setProblem] = useState<LogoProblem | null>(null);
   // A second tap can arrive before `isPicking` renders, and iOS would drop the first picker's result.
-  const isOpenRef = useRef(false);
+  const { runJob } = useCancellableJob();
 
   useEffect(() => {
     if (problem !== 'libraryDenied') return;
@@ -30,14 +31,11 @@ export function useLogoPicker(): LogoPicker {
   }, [problem, imagePicker]);
 
   async function openPicker(): Promise<void> {
-    if (isOpenRef.current) return;
-    isOpenRef.current = true;
     setIsPicking(true);
     setProblem(null);
     setProblem(await pickLogo());
     setIsPicking(false);
-    isOpenRef.current = false;
   }
 
-  return { isPicking, problem, openPicker: () => void openPicker() };
+  return { isPicking, problem, openPicker: () => runJob(openPicker) };
 }
