@@ -52,6 +52,20 @@ describe('the plan', () => {
     expect(screen.queryByText('Sample size (n)')).toBeNull();
   });
 
+  it.each(['1', '1,', '1,20'])('shows no error while %s is being typed', async (text) => {
+    const { user } = await openCalculator();
+
+    await user.type(screen.getByLabelText('Lot size'), text, { skipBlur: true });
+
+    expect(screen.queryByText(/^(Enter a whole number|Group digits)/)).toBeNull();
+  });
+
+  it('refuses an unfinished lot size when the field loses the focus', async () => {
+    await openCalculator('1');
+
+    expect(screen.getByText('Enter a whole number from 2 to 10,000,000')).toBeOnTheScreen();
+  });
+
   it('explains the arrow and the cap at 100% inspection', async () => {
     await selectAql(await openCalculator('5'), '0.10');
 
