@@ -1,11 +1,15 @@
 import type { PhotoSource } from '../../src/domain/photo/photo';
-import type { Printer, Services } from '../../src/services/types';
+import type { KeyValueStorage, Printer, Services } from '../../src/services/types';
 
 /** Returns the services that replace the working ones. */
 export type Fault = (services: Services) => Partial<Services>;
 
 export function rejectCall(): Promise<never> {
   return Promise.reject(new Error('The scenario makes this call fail'));
+}
+
+export function suspendCall(): Promise<never> {
+  return new Promise(() => undefined);
 }
 
 export function denyPermission(deniedSource: PhotoSource): Fault {
@@ -17,6 +21,10 @@ export function denyPermission(deniedSource: PhotoSource): Fault {
 
 export function replacePrinter(printToFile: Printer['printToFile']): Fault {
   return ({ printer }) => ({ printer: { ...printer, printToFile } });
+}
+
+export function replaceRecordWrites(setItem: KeyValueStorage['setItem']): Fault {
+  return ({ keyValueStorage }) => ({ keyValueStorage: { ...keyValueStorage, setItem } });
 }
 
 export const reportLowSpace: Fault = ({ fileSystem }) => ({
@@ -45,7 +53,7 @@ export const disableSharing: Fault = () => ({
 });
 
 export const suspendRecordReads: Fault = ({ keyValueStorage }) => ({
-  keyValueStorage: { ...keyValueStorage, getAllKeys: () => new Promise(() => undefined) },
+  keyValueStorage: { ...keyValueStorage, getAllKeys: suspendCall },
 });
 
 export const crashDatePicker: Fault = () => ({
@@ -55,5 +63,5 @@ export const crashDatePicker: Fault = () => ({
 });
 
 export const suspendChecksums: Fault = ({ fileSystem }) => ({
-  fileSystem: { ...fileSystem, getMd5: () => new Promise(() => undefined) },
+  fileSystem: { ...fileSystem, getMd5: suspendCall },
 });

@@ -21,6 +21,8 @@ export const SCENARIO_DESCRIPTIONS = {
   'sharing-unavailable': 'The demo on a device that cannot share',
   'print-failure': 'The demo with a printer that fails',
   'print-pending': 'The demo with a printer that never finishes',
+  'write-failure': 'A fresh install on which writing a record fails',
+  'write-pending': 'A fresh install on which writing a record never finishes',
   'checksum-pending': 'The demo with a backup or restore that never finishes',
 };
 export type ScenarioName = keyof typeof SCENARIO_DESCRIPTIONS;

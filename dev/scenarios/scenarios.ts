@@ -17,9 +17,11 @@ import {
   rejectRecordReads,
   rejectWrites,
   replacePrinter,
+  replaceRecordWrites,
   reportLowSpace,
-  suspendRecordReads,
+  suspendCall,
   suspendChecksums,
+  suspendRecordReads,
   type Fault,
 } from './faults';
 import {
@@ -37,7 +39,8 @@ import { seedRecords } from './seedRecords';
 type Seed = (services: BrowserServices, count?: number) => Promise<void>;
 
 interface Scenario {
-  seed: Seed;
+  /** Without it, the app is a fresh install. */
+  seed?: Seed;
   /** Applies after seeding. */
   fault?: Fault;
 }
@@ -120,9 +123,8 @@ export const SCENARIOS: Record<ScenarioName, Scenario> = {
   },
   'sharing-unavailable': { seed: seedDraftDemo, fault: disableSharing },
   'print-failure': { seed: seedDraftDemo, fault: replacePrinter(rejectCall) },
+  'write-failure': { fault: replaceRecordWrites(rejectCall) },
+  'write-pending': { fault: replaceRecordWrites(suspendCall) },
   'checksum-pending': { seed: seedDraftDemo, fault: suspendChecksums },
-  'print-pending': {
-    seed: seedDraftDemo,
-    fault: replacePrinter(() => new Promise(() => undefined)),
-  },
+  'print-pending': { seed: seedDraftDemo, fault: replacePrinter(suspendCall) },
 };

@@ -23,7 +23,7 @@ export async function startScenario(
   if (!isReloadAfterSeeding()) {
     sessionStorage.removeItem(SEEDED_QUERY_KEY);
     await services.deleteAllData();
-    await scenario.seed(services, count);
+    await scenario.seed?.(services, count);
     sessionStorage.setItem(SEEDED_QUERY_KEY, location.search);
   }
   return { ...services, ...scenario.fault?.(services) };

@@ -45,8 +45,22 @@ export async function waitForStableDom(page: Page): Promise<void> {
   }
 }
 
-export async function openEntry(page: Page, entry: ScreenshotEntry, fontScale = 1): Promise<void> {
-  await openPreview(page, { scenario: entry.scenario, fontScale });
-  await entry.steps?.(page);
+/** The DOM is stable while a thumbnail is resized or decoded, which can outlast the quiet period. */
+async function waitForPhotos(page: Page): Promise<void> {
+  await page.waitForFunction(
+    () =>
+      !document.querySelector('[data-testid=loading-photo]') &&
+      [...document.images].every((image) => image.complete || !image.checkVisibility()),
+  );
+}
+
+export async function openEntry(
+  page: Page,
+  { scenario, count, steps }: ScreenshotEntry,
+  fontScale = 1,
+): Promise<void> {
+  await openPreview(page, { scenario, count, fontScale });
+  await steps?.(page);
   await waitForStableDom(page);
+  await waitForPhotos(page);
 }

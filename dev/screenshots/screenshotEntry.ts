@@ -12,6 +12,8 @@ export interface ScreenshotEntry {
   name: string;
   /** Without one, the app is a fresh install. */
   scenario?: ScenarioName;
+  /** The size of a generated scenario. */
+  count?: number;
   /** Navigates from the first screen to the state, and waits until it shows. */
   steps?: (page: Page) => Promise<void>;
 }

@@ -29,6 +29,7 @@ export const entries: ScreenshotEntry[] = [
       await getField(page, 'Lot size').fill('60');
       await pressButton(page, /^Critical/);
       await selectRadio(page, '0.10');
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
       await getButton(page, /^Minor/).evaluate((button) =>
         button.scrollIntoView({ block: 'center' }),
       );

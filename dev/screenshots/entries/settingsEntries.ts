@@ -3,11 +3,12 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import type { ScreenshotEntry } from '../screenshotEntry';
+import { getButton, getField, pressButton } from '../steps';
 
 const LOGO_PATH = path.join(__dirname, '../../../assets/splash-icon.png');
 
 async function openSettings(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
   await page.getByRole('heading', { name: 'Your reports' }).waitFor();
 }
 
@@ -16,7 +17,7 @@ async function chooseLogo(
   file: string | { name: string; mimeType: string; buffer: Buffer },
 ): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add logo' }).click();
+  await pressButton(page, 'Add logo');
   await (await fileChooser).setFiles(file);
 }
 
@@ -35,7 +36,7 @@ export const entries: ScreenshotEntry[] = [
     name: 'settings-text-too-long',
     async steps(page) {
       await openSettings(page);
-      await page.getByLabel('Company').fill('Harbour Quality Control '.repeat(9));
+      await getField(page, 'Company').fill('Harbour Quality Control '.repeat(9));
       await page.getByText('Shorten this').waitFor();
     },
   },
@@ -44,8 +45,8 @@ export const entries: ScreenshotEntry[] = [
     scenario: 'library-denied',
     async steps(page) {
       await openSettings(page);
-      await page.getByRole('button', { name: 'Add logo' }).click();
-      await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
+      await pressButton(page, 'Add logo');
+      await getButton(page, 'Open Settings').scrollIntoViewIfNeeded();
     },
   },
   {
@@ -61,7 +62,7 @@ export const entries: ScreenshotEntry[] = [
     async steps(page) {
       await openSettings(page);
       for (const name of [/^Critical,/, /^Major,/, /^Minor,/]) {
-        await page.getByRole('button', { name }).click();
+        await pressButton(page, name);
         const option = page.getByRole('radio', { name: 'Not inspected' });
         await option.click();
         await option.waitFor({ state: 'detached' });

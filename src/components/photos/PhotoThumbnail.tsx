@@ -17,10 +17,10 @@ interface PhotoThumbnailProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function Rendition({ photo }: { photo: Photo }): ReactElement | null {
+function Rendition({ photo }: { photo: Photo }): ReactElement {
   const uri = usePhotoUri(photo.filePath, 'thumbnail');
   const { tones } = useTheme();
-  if (uri === undefined) return null;
+  if (uri === undefined) return <View testID="loading-photo" />;
   const placeholder = (
     <View
       testID="missing-photo"

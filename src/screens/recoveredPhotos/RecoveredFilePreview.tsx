@@ -17,14 +17,14 @@ interface RecoveredFilePreviewProps {
 function RecoveredPhoto({
   fileName,
   isUncropped,
-}: Omit<RecoveredFilePreviewProps, 'style'>): ReactElement | null {
+}: Omit<RecoveredFilePreviewProps, 'style'>): ReactElement {
   const actions = useActions();
   const [uri, setUri] = useState<string | null>();
   useEffect(() => {
     actions.getRecoveredPhotoUri(fileName).then(setUri, () => setUri(null));
   }, [actions, fileName]);
 
-  if (uri === undefined) return null;
+  if (uri === undefined) return <View testID="loading-photo" />;
   return (
     <PhotoImage
       uri={uri}
