@@ -22,7 +22,7 @@ export interface SheetProps {
 }
 
 export interface SheetHandle {
-  /** `onClosed` runs after `onClose`, when the sheet no longer covers what it opens. */
+  /** `onClosed` runs after `onClose`, because an open sheet would cover a camera or share sheet on iOS. */
   slideDown: (onClosed?: () => void) => void;
 }
 

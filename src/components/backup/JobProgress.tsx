@@ -22,7 +22,7 @@ export function JobProgress({ icon, title, fraction, onCancel }: JobProgressProp
       <AppText aria-hidden weight="semibold" tone="secondary" isTabular isCentered>
         {Math.round(fraction * 100)}%
       </AppText>
-      {onCancel && <Button label="Cancel" variant="outlined" onPress={onCancel} />}
+      {onCancel && <Button label="Cancel" variant="link" onPress={onCancel} />}
     </EmptyState>
   );
 }

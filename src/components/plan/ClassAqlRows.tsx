@@ -21,8 +21,9 @@ import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
 import { AqlPicker } from './AqlPicker';
 
-export const CLASS_PICKER_WIDTH = 144;
-const MIN_TEXT_WIDTH = 90;
+/** Holds the longest value, "Not inspected", so that the pickers are equally wide. */
+export const CLASS_PICKER_WIDTH = 158;
+const MIN_TEXT_WIDTH = 84;
 
 interface ClassAqlRowsProps {
   aqls: ClassAqls;
@@ -76,7 +77,7 @@ export function ClassAqlRows({ aqls, onChange, lot, error }: ClassAqlRowsProps):
               valueText={formatPickerValue(aqls[fieldName])}
               onChange={(aql) => onChange({ [fieldName]: aql })}
               getPlan={(aql) => getPlan(severity, aql)}
-              style={styles.picker}
+              style={[styles.picker, { flexBasis: CLASS_PICKER_WIDTH * fontScale }]}
             />
           </View>
         );
@@ -97,5 +98,5 @@ const styles = StyleSheet.create({
   },
   // The text takes the spare width; the picker fills its line only after wrapping.
   text: { flexGrow: 1000 },
-  picker: { flexGrow: 1, minWidth: CLASS_PICKER_WIDTH, maxWidth: '100%' },
+  picker: { flexGrow: 1, maxWidth: '100%' },
 });

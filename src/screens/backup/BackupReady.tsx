@@ -44,7 +44,7 @@ export function BackupReady({ header, file, wasShared, onShare }: BackupReadyPro
     if (!navigation.isFocused()) return;
     void actions.confirmBackupSaved(file);
     haptics.playEffect('success');
-    showToast({ message: 'Backup recorded' });
+    showToast({ message: 'Backup marked as saved' });
     navigation.goBack();
   }
 

@@ -30,7 +30,7 @@ it('shares one file and records the date after the user confirms', async () => {
   expect(device.sharedFiles).toMatchObject([
     { fileName: expect.stringMatching(/^Lotmark backup .*\.tar$/) },
   ]);
-  expect(await screen.findByText(/^Last backup \d+ Jan 2027$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Last full backup \d+ Jan 2027$/)).toBeOnTheScreen();
 });
 
 it('records no date when the user leaves without confirming', async () => {

@@ -66,5 +66,5 @@ export function ScopeCard({ values, onChange }: ScopeCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   dates: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  date: { flexGrow: 1, flexBasis: 150 },
+  date: { flexGrow: 1, minWidth: 150 },
 });

@@ -10,7 +10,7 @@ export function NoPlanCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <Icon name="calculator-outline" size={40} tone="primary" />
-      <AppText variant="heading" isCentered>
+      <AppText role="heading" variant="heading" isCentered>
         Enter a lot size
       </AppText>
       <AppText tone="secondary" isCentered>

@@ -19,7 +19,7 @@ export function OriginNotice({ form }: { form: InspectionForm }): ReactElement |
       <Notice
         tone="primary"
         icon="copy-outline"
-        message="The header, plan and check list are copied, without findings. Check the PO and lot size."
+        message="The header, plan and checks are copied, without findings. Check the PO and lot size."
       />
     );
   }

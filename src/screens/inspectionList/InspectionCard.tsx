@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Touchable } from '../../components/Touchable';
 import { VerdictBadge } from '../../components/VerdictBadge';
@@ -91,7 +92,6 @@ export const InspectionCard = memo(function InspectionCard({
         <View style={styles.statusRow}>
           <View style={styles.badges}>
             <VerdictBadge outcome={verdict.outcome} />
-            {isHeld && <Badge label={HOLD_LABEL} tone="warning" icon="hand-left-outline" />}
             {statusLabels.map((label) => (
               <Badge key={label} label={label} />
             ))}
@@ -100,6 +100,7 @@ export const InspectionCard = memo(function InspectionCard({
             {dateText}
           </AppText>
         </View>
+        {isHeld && <Notice icon="hand-left-outline" title={HOLD_LABEL} style={styles.hold} />}
         <CountCells classResults={verdict.classResults} />
       </Card>
     </Touchable>
@@ -114,5 +115,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: 2 },
   statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 6 },
   badges: { flexGrow: 1, flexBasis: '65%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  hold: { paddingVertical: 6 },
   date: { paddingVertical: 3 },
 });

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../components/Sheet';
 import { spacing } from '../../theme';
 import { RecoveredFilePreview } from './RecoveredFilePreview';
 
@@ -22,8 +22,9 @@ export function RecoveredFileSheet({
   onClose,
 }: RecoveredFileSheetProps): ReactElement {
   const { height } = useWindowDimensions();
+  const sheetRef = useRef<SheetHandle>(null);
   return (
-    <Sheet isOpen title={title} onClose={onClose}>
+    <Sheet ref={sheetRef} isOpen title={title} onClose={onClose}>
       <RecoveredFilePreview fileName={fileName} isUncropped style={{ height: height * 0.45 }} />
       <View style={styles.actions}>
         <Button
@@ -34,7 +35,12 @@ export function RecoveredFileSheet({
           onPress={onDelete}
           style={styles.action}
         />
-        <Button label="Share" icon="share-outline" onPress={onShare} style={styles.action} />
+        <Button
+          label="Share"
+          icon="share-outline"
+          onPress={() => sheetRef.current?.slideDown(onShare)}
+          style={styles.action}
+        />
       </View>
     </Sheet>
   );

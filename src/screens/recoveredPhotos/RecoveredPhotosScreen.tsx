@@ -34,8 +34,6 @@ export function RecoveredPhotosScreen({
   );
 
   async function shareFile(fileName: string): Promise<void> {
-    // The sheet would cover the system's share sheet on iOS.
-    setOpenFileName(null);
     const problem = SHARE_PROBLEM_TEXTS[await actions.shareRecoveredFile(fileName)];
     if (problem) await showMessage(problem);
   }

@@ -61,7 +61,7 @@ export function ConflictCard({ conflict, keepsBoth, onChange }: ConflictCardProp
   const { title } = phoneInspection ?? inspection;
   return (
     <Card>
-      <AppText variant="heading" numberOfLines={3}>
+      <AppText role="heading" variant="heading" numberOfLines={3}>
         {title}
       </AppText>
       <Divider />

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { BottomBarButton } from '../../components/BottomBarButton';
+import { Card } from '../../components/Card';
+import { InspectionRow } from '../../components/InspectionRow';
 import { Screen } from '../../components/Screen';
 import type { Inspection } from '../../domain/inspection/inspection';
+import { getVerdict } from '../../domain/inspection/verdict';
 import type { RestoreConflict } from '../../storage/backup/restorePlanner';
 import type { RestorePreview } from '../../store/restoreActions';
 import { spacing } from '../../theme';
-import { AdditionCard } from './AdditionCard';
 import { ConflictCard } from './ConflictCard';
 import { RestoreSummary } from './RestoreSummary';
 
@@ -80,7 +82,15 @@ export function RestoreReview({ header, preview, onRestore }: RestoreReviewProps
           />
         );
       case 'addition':
-        return <AdditionCard inspection={item.inspection} />;
+        return (
+          <Card style={styles.addition}>
+            <InspectionRow
+              inspection={item.inspection}
+              detail="supplier"
+              outcome={getVerdict(item.inspection).outcome}
+            />
+          </Card>
+        );
     }
   }
 
@@ -113,5 +123,6 @@ export function RestoreReview({ header, preview, onRestore }: RestoreReviewProps
 const styles = StyleSheet.create({
   list: { paddingBottom: spacing.sm },
   item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  addition: { paddingVertical: spacing.md },
   heading: { paddingTop: spacing.sm },
 });

@@ -22,7 +22,7 @@ const PROBLEM_TEXTS: Record<ArchiveProblem | 'failed', ProblemText> = {
   },
   damaged: {
     title: 'This backup is damaged',
-    message: 'Its contents do not match its checksums. Download it again, or use another backup.',
+    message: 'Part of it has changed since it was made. Download it again, or use another backup.',
   },
   newerVersion: {
     title: 'This backup needs a newer Lotmark',

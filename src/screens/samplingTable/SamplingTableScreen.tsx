@@ -72,7 +72,7 @@ export function SamplingTableScreen({
           onChange={setTableName}
         />
         <View>
-          <AppText variant="heading" maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}>
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}>
             {result}
           </AppText>
           <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}>

@@ -14,7 +14,7 @@ import { CsvRows } from './CsvRows';
 import { StorageCard } from './StorageCard';
 
 function formatLastBackup({ lastBackupAt, lastPartialBackupAt }: Settings): string {
-  const full = lastBackupAt ? `Last backup ${formatDate(lastBackupAt)}` : 'No full backup yet';
+  const full = lastBackupAt ? `Last full backup ${formatDate(lastBackupAt)}` : 'No full backup yet';
   const hasLaterPartialBackup = lastPartialBackupAt && lastPartialBackupAt > (lastBackupAt ?? '');
   return hasLaterPartialBackup
     ? `${full}. Some inspections on ${formatDate(lastPartialBackupAt)}`
