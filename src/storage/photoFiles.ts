@@ -61,7 +61,12 @@ export function createPhotoFiles(
     return enqueueRendition(async () => {
       // An earlier task in the queue may have built it.
       if (await fileSystem.hasFile(renditionUri)) return renditionUri;
-      await createJpeg(photoUri, RENDITIONS[size], (uri) => fileSystem.moveFile(uri, renditionUri));
+      // The standard rendition has a fifth of the pixels to decode.
+      const standardUri = fileSystem.cacheDirectoryUri + getRenditionPath(filePath, 'standard');
+      const sourceUri = (await fileSystem.hasFile(standardUri)) ? standardUri : photoUri;
+      await createJpeg(sourceUri, RENDITIONS[size], (uri) =>
+        fileSystem.moveFile(uri, renditionUri),
+      );
       if (await fileSystem.hasFile(photoUri)) return renditionUri;
       // The photo was deleted during the resize.
       await fileSystem.deleteFile(renditionUri);
