@@ -133,6 +133,12 @@ describe('Android project', () => {
 });
 
 describe('iOS project', () => {
+  it("writes the release bytecode's debug tables to a source map", () => {
+    expect(readOutputFile('ios/Lotmark.xcodeproj/project.pbxproj')).toMatch(
+      /SOURCEMAP_FILE = "ios\/main\.jsbundle\.map";[^}]*};\s+name = Release;/,
+    );
+  });
+
   it('has the name and the bundle identifier', () => {
     expect(readPlistValue('Info.plist', 'CFBundleDisplayName')).toBe('<string>Lotmark</string>');
     expect(readOutputFile('ios/Lotmark.xcodeproj/project.pbxproj')).toMatch(
