@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText, type ForegroundTone } from '../../components/AppText';
@@ -31,7 +31,7 @@ interface GridCellProps {
   isLeftAligned?: boolean;
 }
 
-export function GridCell({
+export const GridCell = memo(function GridCell({
   text,
   label,
   highlight,
@@ -76,7 +76,7 @@ export function GridCell({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', justifyContent: 'center', borderBottomWidth: 1 },

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -31,6 +31,8 @@ export function LookupTable({ model }: { model: TableModel }): ReactElement {
   const rowHeaderSize = { width: Math.round(model.rowHeaderWidth * scale), height };
   const bodyWidth = viewport.width - rowHeaderSize.width;
   const width = Math.max(model.columnWidth * scale, bodyWidth / model.columnHeaders.length);
+  // Stable, so that measuring the viewport does not render all 416 cells again.
+  const cellSize = useMemo(() => ({ width, height }), [width, height]);
 
   useEffect(() => {
     const x = getScrollOffset(bodyWidth, width, columnIndex, columnIndex);
@@ -57,7 +59,7 @@ export function LookupTable({ model }: { model: TableModel }): ReactElement {
                 key={text}
                 text={text}
                 highlight={index === columnIndex ? 'path' : 'none'}
-                size={{ width, height }}
+                size={cellSize}
               />
             ))}
           </Animated.View>
@@ -88,7 +90,7 @@ export function LookupTable({ model }: { model: TableModel }): ReactElement {
                     key={index}
                     {...cell}
                     highlight={getCellHighlight(model, rowIndex, index)}
-                    size={{ width, height }}
+                    size={cellSize}
                   />
                 ))}
               </View>
