@@ -1,4 +1,4 @@
-import type { Defect } from '../../src/domain/inspection/defect';
+import type { Defect } from '../../src/domain/defects/defect';
 import type { Inspection } from '../../src/domain/inspection/inspection';
 import type { Photo } from '../../src/domain/photo/photo';
 import { buildDefect, buildPhoto } from '../../tests/builders/inspectionBuilders';

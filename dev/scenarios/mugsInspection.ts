@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { v7 as createId } from 'uuid';
 
 import type { Check } from '../../src/domain/checks/check';
-import type { Defect } from '../../src/domain/inspection/defect';
+import type { Defect } from '../../src/domain/defects/defect';
 import type { Inspection } from '../../src/domain/inspection/inspection';
 import { buildDefect } from '../../tests/builders/inspectionBuilders';
 import { buildSamplePhoto, type SamplePhotoName } from './samplePhotos';

@@ -1,4 +1,4 @@
-import type { Defect } from '../domain/inspection/defect';
+import type { Defect } from '../domain/defects/defect';
 import { SEVERITIES } from '../domain/inspection/severity';
 import type { ClassResult, Verdict } from '../domain/inspection/verdict';
 

@@ -1,22 +1,25 @@
 import type { Services } from '../services/types';
+import { createBackupActions, type BackupActions } from './actions/backupActions';
+import { createCartonActions, type CartonActions } from './actions/cartonActions';
+import { createCheckActions, type CheckActions } from './actions/checkActions';
+import { createCsvActions, type CsvActions } from './actions/csvActions';
+import { createDefectActions, type DefectActions } from './actions/defectActions';
+import { createEditorActions, type EditorActions } from './actions/editorActions';
+import { createFileActions, type FileActions } from './actions/fileActions';
+import { createGeneralPhotoActions, type GeneralPhotoActions } from './actions/generalPhotoActions';
+import { createInspectionActions, type InspectionActions } from './actions/inspectionActions';
+import {
+  createInspectionFormActions,
+  type InspectionFormActions,
+} from './actions/inspectionFormActions';
+import { createLifecycleActions, type LifecycleActions } from './actions/lifecycleActions';
+import { createLogoActions, type LogoActions } from './actions/logoActions';
+import { createRemarksActions, type RemarksActions } from './actions/remarksActions';
+import { createReportActions, type ReportActions } from './actions/reportActions';
+import { createRestoreActions, type RestoreActions } from './actions/restoreActions';
+import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
+import { createSignOffActions, type SignOffActions } from './actions/signOffActions';
 import type { AppStateStore } from './appState';
-import { createBackupActions, type BackupActions } from './backupActions';
-import { createCartonActions, type CartonActions } from './cartonActions';
-import { createCheckActions, type CheckActions } from './checkActions';
-import { createCsvActions, type CsvActions } from './csvActions';
-import { createDefectActions, type DefectActions } from './defectActions';
-import { createEditorActions, type EditorActions } from './editor/editorActions';
-import { createFileActions, type FileActions } from './fileActions';
-import { createGeneralPhotoActions, type GeneralPhotoActions } from './generalPhotoActions';
-import { createInspectionActions, type InspectionActions } from './inspectionActions';
-import { createInspectionFormActions, type InspectionFormActions } from './inspectionFormActions';
-import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
-import { createLogoActions, type LogoActions } from './logoActions';
-import { createReportActions, type ReportActions } from './reportActions';
-import { createRemarksActions, type RemarksActions } from './remarksActions';
-import { createRestoreActions, type RestoreActions } from './restoreActions';
-import { createSettingsActions, type SettingsActions } from './settingsActions';
-import { createSignOffActions, type SignOffActions } from './signOffActions';
 import { createStoreContext } from './storeContext';
 
 export type Actions = BackupActions &

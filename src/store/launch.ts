@@ -6,7 +6,7 @@ import { sweepOrphanedFiles } from '../storage/orphanSweep';
 import { listRecoveredFileNames } from '../storage/recoveredFiles';
 import type { ReadResult, StoreIndex } from '../storage/repository';
 import type { StoredInspection } from '../storage/storedValues';
-import { yieldToInterface } from '../storage/yieldToInterface';
+import { yieldToEventLoop } from '../storage/yieldToEventLoop';
 import { recoverEditors, rescueAbandonedPhotos } from './editor/editorRecovery';
 import type { StoreContext } from './storeContext';
 
@@ -21,7 +21,7 @@ async function loadInspections(
 ): Promise<StoredInspection[]> {
   const results: ReadResult<StoredInspection>[] = [];
   for (const batchIds of splitIntoChunks(ids, BATCH_SIZE)) {
-    if (results.length > 0) await yieldToInterface();
+    if (results.length > 0) await yieldToEventLoop();
     results.push(await repository.readInspections(batchIds));
   }
   const values = results.flatMap((result) => result.values);
@@ -82,7 +82,7 @@ export async function launchStore(context: StoreContext): Promise<void> {
   const remainingIds = index.inspectionIds.filter((id, position) => !isInFirstBatch(id, position));
   if (remainingIds.length > 0) state.setState({ loadStatus: 'partial' });
   for (const ids of splitIntoChunks(remainingIds, STATE_UPDATE_SIZE)) {
-    await yieldToInterface();
+    await yieldToEventLoop();
     addFilePaths(referencedFilePaths, await loadInspections(context, ids));
   }
   state.setState({ loadStatus: 'complete', isSweeping: true });

@@ -1,7 +1,7 @@
 import { v7 as createId } from 'uuid';
 
 import { createStandardChecks } from '../../src/domain/checks/check';
-import type { Defect } from '../../src/domain/inspection/defect';
+import type { Defect } from '../../src/domain/defects/defect';
 import type { Inspection } from '../../src/domain/inspection/inspection';
 import { getPhotoFilePath, type Photo } from '../../src/domain/photo/photo';
 import { getCodeLetter } from '../../src/domain/sampling/samplingPlan';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { checkFormSchema } from '../checks/checkForm';
-import { defectFormSchema } from '../inspection/defectForm';
+import { defectFormSchema } from '../defects/defectForm';
 import type { Inspection } from '../inspection/inspection';
 import { inspectionFormSchema } from '../inspection/inspectionForm';
 import { MAX_GENERAL_PHOTO_COUNT, MAX_PHOTO_COUNT } from '../inspection/limits';

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { cartonSampleSchema } from '../cartons/cartonSample';
 import { checkSchema } from '../checks/check';
+import { defectSchema } from '../defects/defect';
 import { photoSchema, type Photo } from '../photo/photo';
 import { AQLS, INSPECTION_TYPES, LEVELS, MAX_LOT_SIZE, MIN_LOT_SIZE } from '../sampling/parameters';
 import {
@@ -11,7 +12,6 @@ import {
   timestampSchema,
 } from '../schemaFields';
 import { signOffSchema } from '../signOff/signOff';
-import { defectSchema } from './defect';
 import { reportExportSchema } from './reportExport';
 
 /** 'zero' is "0 allowed" and 'none' is "Not inspected". */

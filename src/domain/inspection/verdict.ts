@@ -1,7 +1,7 @@
+import type { Defect } from '../defects/defect';
 import type { SamplingPlan } from '../sampling/samplingPlan';
 import { formatCount, formatNumber } from '../text/numbers';
 import { AQL_FIELD_NAMES, getClassPlans, isCountingDefects } from './classPlans';
-import type { Defect } from './defect';
 import type { ClassAql, Inspection, PlanParameters } from './inspection';
 import { SEVERITIES, type Severity } from './severity';
 

@@ -11,7 +11,7 @@ import { formatByteCount, formatCount } from '../../domain/text/numbers';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useToast } from '../../providers/ToastProvider';
-import type { BackupFile } from '../../store/backupActions';
+import type { BackupFile } from '../../store/actions/backupActions';
 
 const READY_CONTENT = {
   icon: 'share-outline',

@@ -7,7 +7,7 @@ import { useActions } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import type { BackupFailure } from '../../storage/backup/backupErrors';
-import type { BackupFile } from '../../store/backupActions';
+import type { BackupFile } from '../../store/actions/backupActions';
 
 type BackupStep =
   | { name: 'choosing'; failure: BackupFailure | null }

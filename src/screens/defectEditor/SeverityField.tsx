@@ -6,7 +6,7 @@ import { ChoiceButtons } from '../../components/ChoiceButtons';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { getSeverityNote } from '../../domain/inspection/defectGuidance';
+import { getSeverityNote } from '../../domain/defects/defectGuidance';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { SEVERITIES, SEVERITY_LABELS } from '../../domain/inspection/severity';
 import { spacing } from '../../theme';

@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
 
-import type { DefectFields, DefectFormValues } from '../../domain/inspection/defectForm';
+import type { DefectFields, DefectFormValues } from '../../domain/defects/defectForm';
 
 export type DefectControl = Control<DefectFormValues, unknown, DefectFields>;

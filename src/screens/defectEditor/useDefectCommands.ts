@@ -1,11 +1,11 @@
-import type { Defect } from '../../domain/inspection/defect';
-import type { DefectFields } from '../../domain/inspection/defectForm';
+import type { Defect } from '../../domain/defects/defect';
+import type { DefectFields } from '../../domain/defects/defectForm';
 import {
   findDuplicateDefects,
   getExceededMergeLimit,
   type MergeLimit,
   type MergeSource,
-} from '../../domain/inspection/defectMerge';
+} from '../../domain/defects/defectMerge';
 import type { Inspection } from '../../domain/inspection/inspection';
 import {
   MAX_LONG_TEXT_LENGTH,

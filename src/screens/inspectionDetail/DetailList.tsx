@@ -4,8 +4,8 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
+import type { Defect } from '../../domain/defects/defect';
 import { AQL_FIELD_NAMES } from '../../domain/inspection/classPlans';
-import type { Defect } from '../../domain/inspection/defect';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useActions } from '../../providers/AppStoreProvider';

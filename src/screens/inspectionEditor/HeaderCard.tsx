@@ -9,7 +9,7 @@ import { DateField } from '../../components/DateField';
 import {
   createSupplierIndex,
   getSupplierSuggestions,
-} from '../../domain/inspection/supplierSuggestions';
+} from '../../domain/suggestions/supplierSuggestions';
 import { useAppState } from '../../providers/AppStoreProvider';
 import { spacing } from '../../theme';
 import type { InspectionFormApi } from './formTypes';

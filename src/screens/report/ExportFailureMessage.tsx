@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { ExportFailure } from '../../store/reportActions';
+import type { ExportFailure } from '../../store/actions/reportActions';
 
 const FAILURE_TEXTS: Record<ExportFailure, { title: string; message: string }> = {
   cancelled: { title: 'Export cancelled', message: 'Tap Retry when you want the PDF.' },

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { useActions } from '../../providers/AppStoreProvider';
 import type { ExportProgress } from '../../report/pdf/exportMonitor';
-import type { ExportFailure, ReadyReport } from '../../store/reportActions';
+import type { ExportFailure, ReadyReport } from '../../store/actions/reportActions';
 
 type ExportStatus = 'building' | 'ready' | ExportFailure;
 

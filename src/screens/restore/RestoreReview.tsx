@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { getVerdict } from '../../domain/inspection/verdict';
 import type { RestoreConflict } from '../../storage/backup/restorePlanner';
-import type { RestorePreview } from '../../store/restoreActions';
+import type { RestorePreview } from '../../store/actions/restoreActions';
 import { spacing } from '../../theme';
 import { ConflictCard } from './ConflictCard';
 import { RestoreSummary } from './RestoreSummary';

@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { countContents } from '../../domain/backup/backupScope';
 import { formatDate, formatTime } from '../../domain/text/dates';
 import { formatCount } from '../../domain/text/numbers';
-import type { RestorePreview } from '../../store/restoreActions';
+import type { RestorePreview } from '../../store/actions/restoreActions';
 import { spacing } from '../../theme';
 import { formatSettingNames } from './restoreTexts';
 

@@ -6,7 +6,7 @@ import { useCancellableJob } from '../../hooks/useCancellableJob';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useToast } from '../../providers/ToastProvider';
-import type { RestorePreview } from '../../store/restoreActions';
+import type { RestorePreview } from '../../store/actions/restoreActions';
 import { getOpenFailureText, getRestoreFailureText } from './restoreTexts';
 
 type RestoreStep =

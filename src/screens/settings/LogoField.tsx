@@ -10,7 +10,7 @@ import { PhotoImage } from '../../components/photos/PhotoImage';
 import type { Logo } from '../../domain/settings/settings';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
 import { useToast } from '../../providers/ToastProvider';
-import type { LogoProblem } from '../../store/logoActions';
+import type { LogoProblem } from '../../store/actions/logoActions';
 import { lightTheme, radius, spacing, useFontScale, useTheme } from '../../theme';
 import { useLogoPicker } from './useLogoPicker';
 

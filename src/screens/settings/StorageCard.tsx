@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { formatByteCount } from '../../domain/text/numbers';
 import { useActions } from '../../providers/AppStoreProvider';
-import type { StorageUsage } from '../../store/backupActions';
+import type { StorageUsage } from '../../store/actions/backupActions';
 import { spacing } from '../../theme';
 
 const ROWS = [

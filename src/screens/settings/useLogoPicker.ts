@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useCancellableJob } from '../../hooks/useCancellableJob';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';
-import type { LogoProblem } from '../../store/logoActions';
+import type { LogoProblem } from '../../store/actions/logoActions';
 
 interface LogoPicker {
   isPicking: boolean;

@@ -11,7 +11,7 @@ import { SeverityBadge } from '../../components/SeverityBadge';
 import { VerdictCard } from '../../components/verdict/VerdictCard';
 import { VerdictNotices } from '../../components/verdict/VerdictNotices';
 import { formatCheckFindings } from '../../domain/checks/checkText';
-import type { Defect } from '../../domain/inspection/defect';
+import type { Defect } from '../../domain/defects/defect';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { getVerdict } from '../../domain/inspection/verdict';
 import { formatDate } from '../../domain/text/dates';

@@ -2,8 +2,8 @@ import { createRestoredCopy } from '../../domain/backup/restoredCopy';
 import { getFilePaths, type Inspection } from '../../domain/inspection/inspection';
 import type { FileSystem } from '../../services/types';
 import type { ManagedFiles } from '../managedFiles';
+import type { ProgressTracker } from '../progressTracker';
 import type { Repository } from '../repository';
-import type { ProgressTracker } from './progressTracker';
 import type { StagedRestore } from './stageRestore';
 
 interface ApplyJob {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { FileSystem } from '../../services/types';
+import type { ProgressTracker } from '../progressTracker';
 import { parseValue } from '../storedValues';
 import { InvalidArchiveError } from './backupErrors';
 import {
@@ -17,7 +18,6 @@ import {
   type ManifestEntry,
 } from './backupFormat';
 import { loadTarStreams } from './loadTarStreams';
-import type { ProgressTracker } from './progressTracker';
 
 interface ReaderOptions {
   fileSystem: FileSystem;

@@ -3,11 +3,11 @@ import { MAX_RESTORED_RECORD_BYTE_COUNT } from '../../domain/inspection/limits';
 import { settingsSchema, type Settings } from '../../domain/settings/settings';
 import type { FileSystem } from '../../services/types';
 import type { ManagedFiles } from '../managedFiles';
+import type { ProgressTracker } from '../progressTracker';
 import { isWithinByteCount } from '../recordSize';
 import { assertAvailableSpace, InvalidArchiveError } from './backupErrors';
 import { getInspectionEntryName, sumByteCounts, type ManifestEntry } from './backupFormat';
 import { openBackupReader, type BackupReader } from './backupReader';
-import type { ProgressTracker } from './progressTracker';
 import { createRestorePlanner, type PhoneContent, type RestorePlan } from './restorePlanner';
 
 interface StagingJob {

@@ -1,8 +1,8 @@
 import { createTarDecoder, createTarPacker, type TarHeader } from 'modern-tar';
 
 import type { FileSystem } from '../../services/types';
+import type { ProgressTracker } from '../progressTracker';
 import { InvalidArchiveError } from './backupErrors';
-import type { ProgressTracker } from './progressTracker';
 
 const CHUNK_BYTE_COUNT = 256 * 1024;
 

@@ -2,6 +2,7 @@ import { getFilePaths, type Inspection } from '../../domain/inspection/inspectio
 import type { Settings } from '../../domain/settings/settings';
 import type { FileSystem } from '../../services/types';
 import type { ManagedFiles } from '../managedFiles';
+import type { ProgressTracker } from '../progressTracker';
 import { assertAvailableSpace } from './backupErrors';
 import {
   FORMAT_VERSION,
@@ -16,7 +17,6 @@ import {
   type ManifestEntry,
 } from './backupFormat';
 import { loadTarStreams } from './loadTarStreams';
-import type { ProgressTracker } from './progressTracker';
 import type { TarSource } from './tarStreams';
 
 export interface BackupContent {

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
 import { SeverityBadge } from '../../../components/SeverityBadge';
 import { Touchable } from '../../../components/Touchable';
-import type { Defect } from '../../../domain/inspection/defect';
+import type { Defect } from '../../../domain/defects/defect';
 import { SEVERITY_LABELS } from '../../../domain/inspection/severity';
 import { formatCount } from '../../../domain/text/numbers';
 import { radius, sizes, spacing, useTheme } from '../../../theme';

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import type { Defect } from '../../../domain/defects/defect';
+import { findDefect } from '../../../domain/defects/defectEdits';
 import { getClassPlans, getSubsampleNote } from '../../../domain/inspection/classPlans';
-import type { Defect } from '../../../domain/inspection/defect';
-import { findDefect } from '../../../domain/inspection/defectEdits';
 import type { Inspection } from '../../../domain/inspection/inspection';
 import { MAX_QUANTITY } from '../../../domain/inspection/limits';
 import { getVerdict } from '../../../domain/inspection/verdict';

@@ -1,4 +1,0 @@
-/** Lets pending touches and renders run. A resolved promise alone does not. */
-export function yieldToInterface(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
