@@ -1,5 +1,6 @@
 import type { PhotoSource } from '../../src/domain/photo/photo';
-import type { KeyValueStorage, Printer, Services } from '../../src/services/types';
+import type { Printer, Services } from '../../src/services/types';
+import { INSPECTION_KEY_PREFIX } from '../../src/storage/storedValues';
 
 /** Returns the services that replace the working ones. */
 export type Fault = (services: Services) => Partial<Services>;
@@ -23,8 +24,14 @@ export function replacePrinter(printToFile: Printer['printToFile']): Fault {
   return ({ printer }) => ({ printer: { ...printer, printToFile } });
 }
 
-export function replaceRecordWrites(setItem: KeyValueStorage['setItem']): Fault {
-  return ({ keyValueStorage }) => ({ keyValueStorage: { ...keyValueStorage, setItem } });
+export function replaceRecordWrites(writeRecord: () => Promise<void>): Fault {
+  return ({ keyValueStorage }) => ({
+    keyValueStorage: {
+      ...keyValueStorage,
+      setItem: (key, value) =>
+        key.startsWith(INSPECTION_KEY_PREFIX) ? writeRecord() : keyValueStorage.setItem(key, value),
+    },
+  });
 }
 
 export const reportLowSpace: Fault = ({ fileSystem }) => ({

@@ -47,11 +47,12 @@ export async function waitForStableDom(page: Page): Promise<void> {
 
 /** The DOM is stable while a thumbnail is resized or decoded, which can outlast the quiet period. */
 async function waitForPhotos(page: Page): Promise<void> {
-  await page.waitForFunction(
-    () =>
-      !document.querySelector('[data-testid=loading-photo]') &&
-      [...document.images].every((image) => image.complete || !image.checkVisibility()),
-  );
+  await page.getByTestId('loading-photo').first().waitFor({ state: 'detached' });
+  await page.locator('img').evaluateAll(async (images: HTMLImageElement[]) => {
+    // A lazy image outside the viewport would never load.
+    for (const image of images) image.loading = 'eager';
+    await Promise.allSettled(images.map((image) => image.decode()));
+  });
 }
 
 export async function openEntry(
