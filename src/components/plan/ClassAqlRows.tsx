@@ -23,7 +23,9 @@ import { AqlPicker } from './AqlPicker';
 
 /** Holds the longest value, "Not inspected", so that the pickers are equally wide. */
 export const CLASS_PICKER_WIDTH = 158;
-const MIN_TEXT_WIDTH = 84;
+const MIN_LABEL_WIDTH = 84;
+/** Holds a plan on one line. On a narrow phone the picker moves below it. */
+const MIN_PLAN_WIDTH = 128;
 
 interface ClassAqlRowsProps {
   aqls: ClassAqls;
@@ -39,6 +41,7 @@ function formatPickerValue(aql: ClassAql): string {
 
 export function ClassAqlRows({ aqls, onChange, lot, error }: ClassAqlRowsProps): ReactElement {
   const fontScale = useFontScale();
+  const textWidth = (lot ? MIN_PLAN_WIDTH : MIN_LABEL_WIDTH) * fontScale;
 
   function getPlan(severity: Severity, aql: ClassAql): SamplingPlan | null {
     if (!lot) return null;
@@ -53,7 +56,7 @@ export function ClassAqlRows({ aqls, onChange, lot, error }: ClassAqlRowsProps):
         const plan = getPlan(severity, aqls[fieldName]);
         return (
           <View key={severity} style={styles.row}>
-            <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <View style={[styles.text, { flexBasis: textWidth }]}>
               <AppText weight="semibold" tone={severity}>
                 {label}
               </AppText>
@@ -88,7 +91,7 @@ export function ClassAqlRows({ aqls, onChange, lot, error }: ClassAqlRowsProps):
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: 6 },
+  rows: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

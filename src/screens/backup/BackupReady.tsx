@@ -71,14 +71,15 @@ export function BackupReady({ header, file, wasShared, onShare }: BackupReadyPro
           message="What is no longer on this phone may be in an older backup, so keep those too."
         />
       )}
-      <EmptyState {...(wasShared ? SHARED_CONTENT : READY_CONTENT)} isAlert />
-      <Card isFlush>
-        <ListRow
-          icon="archive-outline"
-          title={file.fileName}
-          subtitle={`${formatCount(file.inspectionCount, 'inspection')} · ${formatByteCount(file.byteCount)}`}
-        />
-      </Card>
+      <EmptyState {...(wasShared ? SHARED_CONTENT : READY_CONTENT)} isAlert>
+        <Card isFlush>
+          <ListRow
+            icon="archive-outline"
+            title={file.fileName}
+            subtitle={`${formatCount(file.inspectionCount, 'inspection')} · ${formatByteCount(file.byteCount)}`}
+          />
+        </Card>
+      </EmptyState>
     </ScrollScreen>
   );
 }

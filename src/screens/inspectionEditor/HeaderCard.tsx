@@ -42,7 +42,7 @@ export function HeaderCard({ form }: { form: InspectionFormApi }): ReactElement 
         form={form}
         name="title"
         label="Title"
-        placeholder="Product or shipment"
+        placeholder="Product or order"
         autoCapitalize="sentences"
         nextName="supplier"
       />

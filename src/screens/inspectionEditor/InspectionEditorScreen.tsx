@@ -49,7 +49,7 @@ export function InspectionEditorScreen({
     if (oldVerdict.outcome === newVerdict.outcome) return true;
     return dialog.confirm({
       title: `Change the verdict from ${VERDICT_LABELS[oldVerdict.outcome]} to ${VERDICT_LABELS[newVerdict.outcome]}?`,
-      message: `Before: ${oldVerdict.reason}.\nAfter: ${newVerdict.reason}.`,
+      message: `Before: ${oldVerdict.reason}.\n\nAfter: ${newVerdict.reason}.`,
       confirmLabel: 'Change plan',
       cancelLabel: 'Keep editing',
     });

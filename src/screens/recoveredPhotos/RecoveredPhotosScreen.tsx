@@ -76,7 +76,7 @@ export function RecoveredPhotosScreen({
           <View style={styles.explanation}>
             <Notice
               tone="primary"
-              message="The inspection that these belonged to could not be found, so Lotmark kept them. Tap one to view, share or delete it."
+              message="Lotmark found these without an inspection. Tap one to view, share or delete it."
             />
           </View>
         }
