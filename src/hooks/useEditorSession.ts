@@ -6,7 +6,7 @@ import {
   isEditorOfKind,
   type EditorKind,
   type EditorSessionOf,
-} from '../store/editor/editorLifecycle';
+} from '../store/editor/editorSession';
 
 /**
  * Returns the editor that was open at mount, and its last state while its screen slides away. Its

@@ -31,8 +31,8 @@ export async function sweepOrphanedFiles({
   for (const directory of [PHOTO_DIRECTORY, REPORT_DIRECTORY]) {
     for (const fileName of await fileSystem.listFileNames(managedFiles.getUri(directory))) {
       const filePath = directory + fileName;
-      if (referencedFilePaths.has(filePath) || managedFiles.isCreatedSinceLaunch(filePath))
-        continue;
+      if (referencedFilePaths.has(filePath)) continue;
+      if (managedFiles.isCreatedSinceLaunch(filePath)) continue;
       if (!hasMarker || hadFailedWrite) await moveToRecoveredFiles(fileSystem, filePath);
       await managedFiles.deleteFile(filePath);
     }

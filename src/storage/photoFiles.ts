@@ -33,7 +33,7 @@ export function createPhotoFiles(
   async function createJpeg(
     sourceUri: string,
     format: { maxLongEdge: number; quality: number },
-    moveIntoPlace: (temporaryUri: string) => Promise<void>,
+    moveToTarget: (temporaryUri: string) => Promise<void>,
   ): Promise<ImageFile> {
     const image = await imageProcessor.resizeImage({ uri: sourceUri, format: 'jpeg', ...format });
     try {
@@ -41,7 +41,7 @@ export function createPhotoFiles(
       if (!isCompleteJpeg(await fileSystem.readBytes(image.uri))) {
         throw new StorageFullError(`Resized JPEG is truncated: uri=${image.uri}`);
       }
-      await moveIntoPlace(image.uri);
+      await moveToTarget(image.uri);
       return image;
     } catch (error) {
       await fileSystem.deleteFile(image.uri);

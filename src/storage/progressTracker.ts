@@ -1,13 +1,8 @@
+import { throwIfAborted, type JobMonitor } from './jobMonitor';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** A timer can take a whole frame, so yielding after every chunk would halve the throughput. */
 const YIELD_INTERVAL_MS = 50;
-
-export interface ProgressOptions {
-  signal?: AbortSignal;
-  /** `fraction` is from 0 to 1. */
-  onProgress?: (fraction: number) => void;
-}
 
 /** Most file calls block JavaScript, so a long job calls `advance` between them. */
 export interface ProgressTracker {
@@ -16,7 +11,7 @@ export interface ProgressTracker {
   advance(completedCount: number): Promise<void>;
 }
 
-export function createProgressTracker({ signal, onProgress }: ProgressOptions): ProgressTracker {
+export function createProgressTracker({ signal, onProgress }: JobMonitor): ProgressTracker {
   let total = Infinity;
   let completed = 0;
   let lastYieldTime = Date.now();
@@ -32,7 +27,7 @@ export function createProgressTracker({ signal, onProgress }: ProgressOptions): 
         await yieldToEventLoop();
         lastYieldTime = Date.now();
       }
-      if (signal?.aborted) throw new Error(`Aborted at ${completed} of ${total}`);
+      throwIfAborted(signal);
     },
   };
 }

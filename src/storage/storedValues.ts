@@ -5,7 +5,7 @@ import { inspectionSchema } from '../domain/inspection/inspection';
 import { idSchema } from '../domain/schemaFields';
 import { settingsSchema } from '../domain/settings/settings';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export const INSPECTION_KEY_PREFIX = 'inspection:';
 export const SNAPSHOT_KEY_PREFIX = 'editorSnapshot:';

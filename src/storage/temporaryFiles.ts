@@ -18,3 +18,8 @@ export function deleteTemporaryFiles(fileSystem: FileSystem): Promise<void> {
 export function discardDirectory(fileSystem: FileSystem, directoryUri: string): Promise<void> {
   return fileSystem.deleteDirectory(directoryUri).catch(() => undefined);
 }
+
+/** Deletes a picker's copy. A failure is ignored: the system clears the cache. */
+export function discardPickedFile(fileSystem: FileSystem, uri: string): Promise<void> {
+  return fileSystem.deleteFile(uri).catch(() => undefined);
+}

@@ -47,3 +47,18 @@ export const INITIAL_STATE: AppState = {
 export function findInspection(state: AppState, inspectionId: string): Inspection | undefined {
   return state.inspections.find(({ id }) => id === inspectionId);
 }
+
+export function findUnfinishedEditor(
+  state: AppState,
+  editorId: string,
+): EditorSnapshot | undefined {
+  return state.unfinishedEditors.find(({ id }) => id === editorId);
+}
+
+/** Returns the photo files that the open form and the unfinished forms hold. */
+export function getEditorFilePaths({ editor, unfinishedEditors }: AppState): string[] {
+  return [
+    ...(editor?.heldFilePaths ?? []),
+    ...unfinishedEditors.flatMap(({ photos }) => photos.map(({ filePath }) => filePath)),
+  ];
+}

@@ -7,7 +7,7 @@ import { listRecoveredFileNames } from '../storage/recoveredFiles';
 import type { ReadResult, StoreIndex } from '../storage/repository';
 import type { StoredInspection } from '../storage/storedValues';
 import { yieldToEventLoop } from '../storage/yieldToEventLoop';
-import { recoverEditors, rescueAbandonedPhotos } from './editor/editorRecovery';
+import { recoverEditors, recoverOrphanedEditorPhotos } from './editor/editorRecovery';
 import type { StoreContext } from './storeContext';
 
 /** Enough to fill the first screen, and few enough that validating them does not delay a tap. */
@@ -43,11 +43,11 @@ function addFilePaths(filePaths: Set<string>, loaded: readonly StoredInspection[
 
 async function loadSettingsAndSnapshots(
   { state, repository }: StoreContext,
-  index: StoreIndex,
+  storeIndex: StoreIndex,
 ): Promise<EditorSnapshot[]> {
   const [settings, snapshots] = await Promise.all([
-    index.hasSettings ? repository.readSettings() : DEFAULT_SETTINGS,
-    repository.readSnapshots(index.snapshotIds),
+    storeIndex.hasSettings ? repository.readSettings() : DEFAULT_SETTINGS,
+    repository.readSnapshots(storeIndex.snapshotIds),
   ]);
   state.setState({
     settings: settings ?? DEFAULT_SETTINGS,
@@ -63,14 +63,14 @@ export async function launchStore(context: StoreContext): Promise<void> {
   const { fileSystem } = services;
 
   state.setState({ loadStatus: 'loading' });
-  const index = await repository.readIndex().catch(() => null);
-  if (!index) return state.setState({ loadStatus: 'failed' });
+  const storeIndex = await repository.readIndex().catch(() => null);
+  if (!storeIndex) return state.setState({ loadStatus: 'failed' });
 
-  const snapshots = await loadSettingsAndSnapshots(context, index);
+  const snapshots = await loadSettingsAndSnapshots(context, storeIndex);
   const editedIds = new Set(snapshots.map(({ inspectionId }) => inspectionId));
-  const isInFirstBatch = (id: string, position: number): boolean =>
-    position < BATCH_SIZE || editedIds.has(id);
-  const loaded = await loadInspections(context, index.inspectionIds.filter(isInFirstBatch));
+  const isInFirstBatch = (id: string, index: number): boolean =>
+    index < BATCH_SIZE || editedIds.has(id);
+  const loaded = await loadInspections(context, storeIndex.inspectionIds.filter(isInFirstBatch));
   await recoverEditors(context, snapshots, loaded);
 
   // Taken from the records as loaded: a later change in memory may not have reached storage.
@@ -79,7 +79,7 @@ export async function launchStore(context: StoreContext): Promise<void> {
   );
   addFilePaths(referencedFilePaths, loaded);
 
-  const remainingIds = index.inspectionIds.filter((id, position) => !isInFirstBatch(id, position));
+  const remainingIds = storeIndex.inspectionIds.filter((id, index) => !isInFirstBatch(id, index));
   if (remainingIds.length > 0) state.setState({ loadStatus: 'partial' });
   for (const ids of splitIntoChunks(remainingIds, STATE_UPDATE_SIZE)) {
     await yieldToEventLoop();
@@ -89,10 +89,10 @@ export async function launchStore(context: StoreContext): Promise<void> {
 
   const { unreadableInspectionIds, unreadableSnapshotCount } = state.getState();
   if (unreadableInspectionIds.length === 0 && unreadableSnapshotCount === 0) {
-    const { hasMarker } = index;
+    const { hasMarker } = storeIndex;
     // An interrupted sweep loses nothing, and the next launch repeats it.
     await Promise.allSettled([
-      rescueAbandonedPhotos(context),
+      recoverOrphanedEditorPhotos(context),
       sweepOrphanedFiles({ fileSystem, managedFiles, repository, referencedFilePaths, hasMarker }),
     ]);
   }

@@ -1,7 +1,7 @@
 import { getFilePaths } from '../domain/inspection/inspection';
 import type { ManagedFiles } from '../storage/managedFiles';
 import type { Repository } from '../storage/repository';
-import { findInspection, type AppState, type AppStateStore } from './appState';
+import { findInspection, getEditorFilePaths, type AppState, type AppStateStore } from './appState';
 import type { WriteQueue } from './writeQueue';
 
 /** What can be removed once the inspection in storage equals the one in memory. */
@@ -32,11 +32,7 @@ interface Dependencies {
 
 function getReferencedFilePaths(state: AppState, inspectionId: string): Set<string> {
   const inspection = findInspection(state, inspectionId);
-  return new Set([
-    ...(inspection ? getFilePaths(inspection) : []),
-    ...(state.editor?.heldFilePaths ?? []),
-    ...state.unfinishedEditors.flatMap(({ photos }) => photos.map(({ filePath }) => filePath)),
-  ]);
+  return new Set([...(inspection ? getFilePaths(inspection) : []), ...getEditorFilePaths(state)]);
 }
 
 export function createRecordWriter({

@@ -13,3 +13,11 @@ export function waitUntil(
     });
   });
 }
+
+/** Resolves once every stored inspection is in memory. Rejects if the store cannot be read. */
+export async function waitUntilLoaded(state: AppStateStore): Promise<void> {
+  await waitUntil(state, ({ loadStatus }) => loadStatus === 'complete' || loadStatus === 'failed');
+  if (state.getState().loadStatus === 'failed') {
+    throw new Error('The store did not load: loadStatus=failed');
+  }
+}

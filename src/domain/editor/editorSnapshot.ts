@@ -59,7 +59,10 @@ export function getPhotoLimit(form: EditorForm): number {
 }
 
 /** Equal for two forms that edit the same part of the same inspection. */
-export function getEditorTarget({ inspectionId, form }: EditorSnapshot): string {
+export function getEditorTarget({
+  inspectionId,
+  form,
+}: Pick<EditorSnapshot, 'inspectionId' | 'form'>): string {
   if (form.kind === 'defect') return `${inspectionId}/defect/${form.defectId}`;
   if (form.kind === 'check') return `${inspectionId}/check/${form.checkId}`;
   return `${inspectionId}/${form.kind}`;

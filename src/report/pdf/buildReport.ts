@@ -7,12 +7,13 @@ import {
   type ReportExport,
 } from '../../domain/inspection/reportExport';
 import { getVerdict } from '../../domain/inspection/verdict';
+import { throwIfAborted } from '../../storage/jobMonitor';
 import { PAGE_SIZES } from '../pageFormat';
 import { selectPhotos } from '../photoSelection';
 import { formatFooterText, getReportFileName, type ReportSettings } from '../reportContent';
 import { renderReportHtml } from '../reportHtml';
 import type * as AssemblePdfModule from './assemblePdf';
-import { throwIfCancelled, type ExportMonitor } from './exportMonitor';
+import type { ExportMonitor } from './exportMonitor';
 import { readPhotoDataUris, type ReportDependencies } from './photoDataUris';
 import { printParts } from './printParts';
 
@@ -54,7 +55,7 @@ export async function buildReport(
     printParts(services, documents, PAGE_SIZES[settings.paperSize], monitor),
     loadAssemblePdf(),
   ]);
-  throwIfCancelled(monitor);
+  throwIfAborted(monitor.signal);
 
   const createdAt = services.clock.getNow().toISOString();
   const isDraft = inspection.status === 'draft';

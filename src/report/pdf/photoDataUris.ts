@@ -2,11 +2,12 @@ import { splitIntoChunks } from '../../domain/chunks';
 import type { Photo } from '../../domain/photo/photo';
 import type { Services } from '../../services/types';
 import { isCausedByFullDisk } from '../../storage/diskSpace';
+import { throwIfAborted } from '../../storage/jobMonitor';
 import type { PhotoFiles } from '../../storage/photoFiles';
 import type { RenditionSize } from '../../storage/renditions';
 import type { PhotoSelection } from '../photoSelection';
 import type { PhotoDataUris } from '../reportContent';
-import { throwIfCancelled, type ExportMonitor } from './exportMonitor';
+import type { ExportMonitor } from './exportMonitor';
 
 const CONCURRENT_READ_COUNT = 8;
 
@@ -38,7 +39,7 @@ export async function readPhotoDataUris(
   const dataUris = new Map<string, string>();
   let preparedCount = 0;
   for (const batch of splitIntoChunks(photos, CONCURRENT_READ_COUNT)) {
-    throwIfCancelled(monitor);
+    throwIfAborted(monitor.signal);
     await Promise.all(
       batch.map(async (photo) => {
         const dataUri = await readPhotoDataUri(dependencies, photo, renditionSize);

@@ -1,8 +1,9 @@
 import type { Size } from '../../domain/photo/annotation';
 import type { Services } from '../../services/types';
 import { StorageFullError } from '../../storage/diskSpace';
+import { throwIfAborted } from '../../storage/jobMonitor';
 import { PAGE_MARGIN } from '../pageFormat';
-import { throwIfCancelled, type ExportMonitor } from './exportMonitor';
+import type { ExportMonitor } from './exportMonitor';
 
 const BASE_TIMEOUT_MS = 60_000;
 const TIMEOUT_MS_PER_MEGABYTE = 5_000;
@@ -58,7 +59,7 @@ export async function printParts(
 ): Promise<Uint8Array[]> {
   const parts: Uint8Array[] = [];
   for (const html of documents) {
-    throwIfCancelled(monitor);
+    throwIfAborted(monitor.signal);
     parts.push(await printPart(services, html, pageSize));
   }
   return parts;

@@ -16,7 +16,7 @@ import { formatNumber } from '../../domain/text/numbers';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
-import type { EditorSessionOf } from '../../store/editor/editorLifecycle';
+import type { EditorSessionOf } from '../../store/editor/editorSession';
 
 const MERGE_LIMIT_TEXTS: Record<MergeLimit, string> = {
   quantity: `a quantity above ${MAX_QUANTITY}`,

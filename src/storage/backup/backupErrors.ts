@@ -38,7 +38,10 @@ export async function assertAvailableSpace(
 }
 
 /** Call it before deleting temporary files: a full disk is recognised by its free space. */
-export async function getFailure(fileSystem: FileSystem, error: unknown): Promise<BackupFailure> {
+export async function getBackupFailure(
+  fileSystem: FileSystem,
+  error: unknown,
+): Promise<BackupFailure> {
   if (error instanceof InvalidArchiveError) return { reason: error.problem };
   if (error instanceof InsufficientSpaceError) {
     return { reason: 'storageFull', missingByteCount: error.missingByteCount };

@@ -8,16 +8,17 @@ import {
 import { REPORT_DIRECTORY } from '../../domain/inspection/reportExport';
 import { PHOTO_DIRECTORY } from '../../domain/photo/photo';
 import { getCalendarDate } from '../../domain/text/dates';
-import { getFailure, type BackupFailure } from '../../storage/backup/backupErrors';
+import { getBackupFailure, type BackupFailure } from '../../storage/backup/backupErrors';
 import { writeBackup, type WrittenBackup } from '../../storage/backup/writeBackup';
-import { createProgressTracker, type ProgressOptions } from '../../storage/progressTracker';
+import type { JobMonitor } from '../../storage/jobMonitor';
+import { createProgressTracker } from '../../storage/progressTracker';
 import { createSerialQueue } from '../../storage/serialQueue';
 import { shareFile, type ShareResult } from '../../storage/shareFile';
 import { createTemporaryDirectoryUri, discardDirectory } from '../../storage/temporaryFiles';
 import type { WriteResult } from '../records';
 import type { StoreContext } from '../storeContext';
-import { waitUntilLoaded } from '../waitUntilLoaded';
-import { createSettingsActions } from './settingsActions';
+import { waitUntilLoaded } from '../waitUntil';
+import { updateSettings } from './settingsActions';
 
 export interface BackupFile extends WrittenBackup, ContentCounts {
   uri: string;
@@ -41,9 +42,9 @@ export interface StorageUsage {
 
 export interface BackupActions {
   /** The file lasts until the next backup or the next launch. */
-  createBackup(scope: BackupScope, options?: ProgressOptions): Promise<BackupResult>;
+  createBackup(scope: BackupScope, monitor?: JobMonitor): Promise<BackupResult>;
   shareBackup(file: BackupFile): Promise<ShareResult>;
-  /** Call it only on the user's word: sharing cannot tell a save from a cancel. */
+  /** Call it only after the user has confirmed: sharing cannot tell a save from a cancel. */
   confirmBackupSaved(file: BackupFile): Promise<WriteResult>;
   dismissBackupReminder(): Promise<WriteResult>;
   getStorageUsage(): Promise<StorageUsage>;
@@ -52,21 +53,20 @@ export interface BackupActions {
 export function createBackupActions(context: StoreContext): BackupActions {
   const { state, services, managedFiles, records } = context;
   const { fileSystem, appVersion } = services;
-  const settingsActions = createSettingsActions(context);
   const runInOrder = createSerialQueue();
   const directoryUri = createTemporaryDirectoryUri(fileSystem);
   const stagingDirectoryUri = `${directoryUri}staging/`;
 
-  async function writeFile(scope: BackupScope, options: ProgressOptions): Promise<BackupFile> {
+  async function writeBackupFile(scope: BackupScope, monitor: JobMonitor): Promise<BackupFile> {
     await waitUntilLoaded(state);
     const { inspections: allInspections, settings, unreadableInspectionIds } = state.getState();
     const inspections = selectInspections(allInspections, scope);
     const createdAt = records.getTimestamp();
     const fileName = getBackupFileName(scope, inspections, getCalendarDate(createdAt));
     const archiveUri = fileSystem.getFileUri(directoryUri, fileName);
-    const progress = createProgressTracker(options);
+    const progress = createProgressTracker(monitor);
 
-    // A user who is short of space backs up one date range after another.
+    // Frees the previous backup's space, so that date ranges can be backed up one after another.
     await fileSystem.deleteDirectory(directoryUri);
     const writtenBackup = await writeBackup(
       { fileSystem, managedFiles, progress, archiveUri, stagingDirectoryUri },
@@ -85,23 +85,24 @@ export function createBackupActions(context: StoreContext): BackupActions {
   }
 
   return {
-    createBackup: (scope, options = {}) =>
+    createBackup: (scope, monitor = {}) =>
       runInOrder(async () => {
         try {
-          return { status: 'ready', file: await writeFile(scope, options) };
+          return { status: 'ready', file: await writeBackupFile(scope, monitor) };
         } catch (error) {
-          const failure = await getFailure(fileSystem, error);
+          const failure = await getBackupFailure(fileSystem, error);
           await discardDirectory(fileSystem, directoryUri);
-          return options.signal?.aborted ? { status: 'cancelled' } : { status: 'failed', failure };
+          return monitor.signal?.aborted ? { status: 'cancelled' } : { status: 'failed', failure };
         }
       }),
     shareBackup: ({ uri }) => shareFile(services, { uri, mimeType: 'application/x-tar' }),
     confirmBackupSaved: ({ createdAt, hasEveryInspection }) =>
-      settingsActions.updateSettings(
+      updateSettings(
+        context,
         hasEveryInspection ? { lastBackupAt: createdAt } : { lastPartialBackupAt: createdAt },
       ),
     dismissBackupReminder: () =>
-      settingsActions.updateSettings({ backupReminderDismissedAt: records.getTimestamp() }),
+      updateSettings(context, { backupReminderDismissedAt: records.getTimestamp() }),
     getStorageUsage: async () => ({
       photoByteCount: await fileSystem.getDirectorySize(managedFiles.getUri(PHOTO_DIRECTORY)),
       reportByteCount: await fileSystem.getDirectorySize(managedFiles.getUri(REPORT_DIRECTORY)),

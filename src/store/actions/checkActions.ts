@@ -3,8 +3,8 @@ import { v7 as createId } from 'uuid';
 import { createCheck } from '../../domain/checks/check';
 import { findCheck, removeCheck, upsertCheck } from '../../domain/checks/checkEdits';
 import { createCheckForm, type CheckFields } from '../../domain/checks/checkForm';
-import { isEditorOfKind, type EditorSaveResult } from '../editor/editorLifecycle';
-import { openDraftEditor } from '../editor/openDraftEditor';
+import { deleteEditorTarget, openDraftEditor, saveDraftEditor } from '../editor/draftEditors';
+import type { EditorSaveResult } from '../editor/editorLifecycle';
 import type { StoreContext } from '../storeContext';
 
 export interface CheckActions {
@@ -16,32 +16,20 @@ export interface CheckActions {
 }
 
 export function createCheckActions(context: StoreContext): CheckActions {
-  const { records, editorAccess, editorLifecycle } = context;
-
   return {
     openCheckEditor: (inspectionId, checkId) =>
-      openDraftEditor(context, {
-        inspectionId,
-        isSameTarget: (form) => form.kind === 'check' && form.checkId === checkId,
-        createContent(inspection) {
-          const check =
-            checkId === undefined ? createCheck(createId(), '') : findCheck(inspection, checkId);
-          return check && { form: createCheckForm(check), photos: check.photos };
-        },
+      openDraftEditor(context, inspectionId, (inspection) => {
+        const check =
+          checkId === undefined ? createCheck(createId(), '') : findCheck(inspection, checkId);
+        return check && { form: createCheckForm(check), photos: check.photos };
       }),
     saveCheckEditor: (fields) =>
-      editorLifecycle.saveEditor('check', ({ inspectionId, form, photos }) =>
-        records.getEditedDraft(inspectionId, (inspection) =>
-          upsertCheck(inspection, { ...fields, id: form.checkId, photos }),
-        ),
+      saveDraftEditor(context, 'check', (inspection, { form, photos }) =>
+        upsertCheck(inspection, { ...fields, id: form.checkId, photos }),
       ),
-    async deleteEditedCheck() {
-      const session = editorAccess.getSession();
-      if (!isEditorOfKind(session, 'check') || session.isSaving) return 'ignored';
-      editorLifecycle.discardEditor();
-      return records.changeDraft(session.inspectionId, (inspection) =>
-        removeCheck(inspection, session.form.checkId),
-      );
-    },
+    deleteEditedCheck: () =>
+      deleteEditorTarget(context, 'check', (inspection, { form }) =>
+        removeCheck(inspection, form.checkId),
+      ),
   };
 }

@@ -5,7 +5,7 @@ import { createProgressTracker } from '../../storage/progressTracker';
 import { shareFile, type ShareResult } from '../../storage/shareFile';
 import { createTemporaryDirectoryUri, discardDirectory } from '../../storage/temporaryFiles';
 import type { StoreContext } from '../storeContext';
-import { waitUntilLoaded } from '../waitUntilLoaded';
+import { waitUntilLoaded } from '../waitUntil';
 
 export interface CsvActions {
   shareCsv(tableName: CsvTableName): Promise<ShareResult>;

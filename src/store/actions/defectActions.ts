@@ -18,8 +18,8 @@ import { mergeDefect } from '../../domain/defects/defectMerge';
 import type { EditorForm } from '../../domain/editor/editorSnapshot';
 import type { Inspection } from '../../domain/inspection/inspection';
 import type { Refusal } from '../../domain/inspection/refusal';
-import { isEditorOfKind, type EditorSaveResult } from '../editor/editorLifecycle';
-import { openDraftEditor } from '../editor/openDraftEditor';
+import { deleteEditorTarget, openDraftEditor, saveDraftEditor } from '../editor/draftEditors';
+import type { EditorSaveResult } from '../editor/editorLifecycle';
 import type { ChangeResult } from '../records';
 import type { StoreContext } from '../storeContext';
 
@@ -41,18 +41,16 @@ export interface DefectActions {
 
 type DefectEdit = (inspection: Inspection, input: DefectInput, now: string) => Inspection | Refusal;
 
-function isFormOfDefect(form: EditorForm, defectId: string | undefined): form is DefectForm {
+function isFormOfDefect(form: EditorForm, defectId: string): form is DefectForm {
   return form.kind === 'defect' && form.defectId === defectId;
 }
 
 export function createDefectActions(context: StoreContext): DefectActions {
-  const { state, records, editorAccess, editorLifecycle } = context;
+  const { state, records, editorAccess } = context;
 
   function saveForm(fields: DefectFields, edit: DefectEdit): Promise<EditorSaveResult> {
-    return editorLifecycle.saveEditor('defect', ({ inspectionId, form, photos }) =>
-      records.getEditedDraft(inspectionId, (inspection, now) =>
-        edit(inspection, { ...fields, id: form.defectId, photos }, now),
-      ),
+    return saveDraftEditor(context, 'defect', (inspection, { form, photos }, now) =>
+      edit(inspection, { ...fields, id: form.defectId, photos }, now),
     );
   }
 
@@ -67,42 +65,33 @@ export function createDefectActions(context: StoreContext): DefectActions {
 
   return {
     openDefectEditor: (inspectionId, defectId) =>
-      openDraftEditor(context, {
-        inspectionId,
-        isSameTarget: (form) => isFormOfDefect(form, defectId),
-        createContent(inspection) {
-          if (defectId === undefined) return { form: createBlankDefectForm(createId()) };
-          const defect = findDefect(inspection, defectId);
-          return defect && { form: createDefectForm(defect), photos: defect.photos };
-        },
+      openDraftEditor(context, inspectionId, (inspection) => {
+        if (defectId === undefined) return { form: createBlankDefectForm(createId()) };
+        const defect = findDefect(inspection, defectId);
+        return defect && { form: createDefectForm(defect), photos: defect.photos };
       }),
     saveDefectEditor: (fields) => saveForm(fields, upsertDefect),
     async mergeDefectEditor(fields, targetDefectId) {
+      const { unfinishedEditors } = state.getState();
       // Saving the unfinished form later would delete the merged photos.
-      if (
-        state.getState().unfinishedEditors.some(({ form }) => isFormOfDefect(form, targetDefectId))
-      ) {
+      if (unfinishedEditors.some(({ form }) => isFormOfDefect(form, targetDefectId))) {
         return 'defectHasUnfinishedForm';
       }
       return saveForm(fields, (inspection, input, now) =>
         mergeDefect(inspection, input, targetDefectId, now),
       );
     },
-    async deleteEditedDefect() {
-      const session = editorAccess.getSession();
-      if (!isEditorOfKind(session, 'defect') || session.isSaving) return 'ignored';
-      editorLifecycle.discardEditor();
-      return records.changeDraft(session.inspectionId, (inspection) =>
-        removeDefect(inspection, session.form.defectId),
-      );
-    },
+    deleteEditedDefect: () =>
+      deleteEditorTarget(context, 'defect', (inspection, { form }) =>
+        removeDefect(inspection, form.defectId),
+      ),
     changeDefectQuantity(inspectionId, defectId, delta) {
       const previous = records.getInspection(inspectionId);
       const result = records.changeDraft(inspectionId, (inspection, now) =>
         addDefectQuantity(inspection, defectId, delta, now),
       );
-      if (records.getInspection(inspectionId) !== previous)
-        changeUnfinishedQuantity(defectId, delta);
+      const isApplied = records.getInspection(inspectionId) !== previous;
+      if (isApplied) changeUnfinishedQuantity(defectId, delta);
       return result;
     },
   };

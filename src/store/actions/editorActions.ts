@@ -1,5 +1,5 @@
 import type { EditorForm } from '../../domain/editor/editorSnapshot';
-import type { Photo, PhotoSource } from '../../domain/photo/photo';
+import { photoSourceSchema, type Photo, type PhotoSource } from '../../domain/photo/photo';
 import type { EditorLifecycle } from '../editor/editorLifecycle';
 import { getFreePhotoSlotCount, type PhotoProblem } from '../editor/editorSession';
 import type { StoreContext } from '../storeContext';
@@ -106,7 +106,7 @@ export function createEditorActions(context: StoreContext): EditorActions {
     },
     async refreshPhotoPermission() {
       const session = getSession();
-      const source = (['camera', 'gallery'] as const).find(
+      const source = photoSourceSchema.options.find(
         (candidate) => DENIED_PROBLEMS[candidate] === session?.photoProblem,
       );
       if (session && source && (await imagePicker.hasPermission(source))) {

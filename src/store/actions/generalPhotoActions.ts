@@ -1,5 +1,5 @@
+import { openDraftEditor, saveDraftEditor } from '../editor/draftEditors';
 import type { EditorSaveResult } from '../editor/editorLifecycle';
-import { openDraftEditor } from '../editor/openDraftEditor';
 import type { StoreContext } from '../storeContext';
 
 export interface GeneralPhotoActions {
@@ -9,24 +9,16 @@ export interface GeneralPhotoActions {
 }
 
 export function createGeneralPhotoActions(context: StoreContext): GeneralPhotoActions {
-  const { records, editorLifecycle } = context;
-
   return {
     openPhotosEditor: (inspectionId) =>
-      openDraftEditor(context, {
-        inspectionId,
-        isSameTarget: ({ kind }) => kind === 'photos',
-        createContent: ({ generalPhotos }) => ({
-          form: { kind: 'photos', values: {} },
-          photos: generalPhotos,
-        }),
-      }),
+      openDraftEditor(context, inspectionId, ({ generalPhotos }) => ({
+        form: { kind: 'photos', values: {} },
+        photos: generalPhotos,
+      })),
     savePhotosEditor: () =>
-      editorLifecycle.saveEditor('photos', ({ inspectionId, photos }) =>
-        records.getEditedDraft(inspectionId, (inspection) => ({
-          ...inspection,
-          generalPhotos: photos.map((photo) => ({ ...photo, caption: photo.caption.trim() })),
-        })),
-      ),
+      saveDraftEditor(context, 'photos', (inspection, { photos }) => ({
+        ...inspection,
+        generalPhotos: photos.map((photo) => ({ ...photo, caption: photo.caption.trim() })),
+      })),
   };
 }

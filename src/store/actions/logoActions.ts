@@ -1,8 +1,9 @@
 import { isCausedByFullDisk } from '../../storage/diskSpace';
 import { createLogo } from '../../storage/logoImage';
+import { discardPickedFile } from '../../storage/temporaryFiles';
 import type { PhotoProblem } from '../editor/editorSession';
 import type { StoreContext } from '../storeContext';
-import { createSettingsActions } from './settingsActions';
+import { updateSettings } from './settingsActions';
 
 export type LogoProblem = Exclude<PhotoProblem, 'cameraDenied' | 'limitExceeded'>;
 
@@ -14,17 +15,15 @@ export interface LogoActions {
 export function createLogoActions(context: StoreContext): LogoActions {
   const { services } = context;
   const { fileSystem, imagePicker } = services;
-  const settingsActions = createSettingsActions(context);
 
   async function importLogo(uri: string): Promise<LogoProblem | null> {
     try {
-      await settingsActions.updateSettings({ logo: await createLogo(services, uri) });
+      await updateSettings(context, { logo: await createLogo(services, uri) });
       return null;
     } catch (error) {
       return (await isCausedByFullDisk(fileSystem, error)) ? 'storageFull' : 'unreadable';
     } finally {
-      // A copy that cannot be deleted is left in the cache, which the system clears.
-      await fileSystem.deleteFile(uri).catch(() => undefined);
+      await discardPickedFile(fileSystem, uri);
     }
   }
 

@@ -1,5 +1,5 @@
+import { openDraftEditor, saveDraftEditor } from '../editor/draftEditors';
 import type { EditorSaveResult } from '../editor/editorLifecycle';
-import { openDraftEditor } from '../editor/openDraftEditor';
 import type { StoreContext } from '../storeContext';
 
 export interface RemarksActions {
@@ -9,18 +9,12 @@ export interface RemarksActions {
 }
 
 export function createRemarksActions(context: StoreContext): RemarksActions {
-  const { records, editorLifecycle } = context;
-
   return {
     openRemarksEditor: (inspectionId) =>
-      openDraftEditor(context, {
-        inspectionId,
-        isSameTarget: ({ kind }) => kind === 'remarks',
-        createContent: ({ remarks }) => ({ form: { kind: 'remarks', values: { remarks } } }),
-      }),
+      openDraftEditor(context, inspectionId, ({ remarks }) => ({
+        form: { kind: 'remarks', values: { remarks } },
+      })),
     saveRemarksEditor: (remarks) =>
-      editorLifecycle.saveEditor('remarks', ({ inspectionId }) =>
-        records.getEditedDraft(inspectionId, (inspection) => ({ ...inspection, remarks })),
-      ),
+      saveDraftEditor(context, 'remarks', (inspection) => ({ ...inspection, remarks })),
   };
 }

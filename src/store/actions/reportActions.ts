@@ -4,13 +4,14 @@ import {
   type ReportExport,
 } from '../../domain/inspection/reportExport';
 import { buildReport, type ReportSource } from '../../report/pdf/buildReport';
-import { throwIfCancelled, type ExportMonitor } from '../../report/pdf/exportMonitor';
+import type { ExportMonitor } from '../../report/pdf/exportMonitor';
 import { readPhotoDataUris } from '../../report/pdf/photoDataUris';
 import { PrintTimeoutError } from '../../report/pdf/printParts';
 import { storeReportFile } from '../../report/pdf/storeReportFile';
 import { getReportContentHash } from '../../report/reportContent';
 import { renderCoverHtml } from '../../report/reportHtml';
 import { isCausedByFullDisk, StorageFullError } from '../../storage/diskSpace';
+import { throwIfAborted } from '../../storage/jobMonitor';
 import { createSerialQueue } from '../../storage/serialQueue';
 import { shareFile, type ShareResult } from '../../storage/shareFile';
 import type { StoreContext } from '../storeContext';
@@ -58,7 +59,7 @@ export function createReportActions(context: StoreContext): ReportActions {
   async function createExport(inspectionId: string, monitor: ExportMonitor): Promise<ReportExport> {
     const report = await buildReport(context, getSource(inspectionId), monitor);
     const { reportExport } = report;
-    throwIfCancelled(monitor);
+    throwIfAborted(monitor.signal);
     if (getSource(inspectionId).contentHash !== reportExport.contentHash) {
       return createExport(inspectionId, monitor);
     }
@@ -75,7 +76,7 @@ export function createReportActions(context: StoreContext): ReportActions {
     inspectionId: string,
     options: ExportOptions,
   ): Promise<ReportExport> {
-    throwIfCancelled(options);
+    throwIfAborted(options.signal);
     const { inspection, contentHash } = getSource(inspectionId);
     const currentExport = getCurrentExport(inspection.exports, contentHash);
     // A photo that was missing may be back, after a restore or a failed read.

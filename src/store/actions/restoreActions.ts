@@ -1,17 +1,17 @@
 import { getRestoredSettings, type RestoredSettings } from '../../domain/backup/restoredSettings';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { applyRestore } from '../../storage/backup/applyRestore';
-import { getFailure, type BackupFailure } from '../../storage/backup/backupErrors';
+import { getBackupFailure, type BackupFailure } from '../../storage/backup/backupErrors';
 import type { PhoneContent, RestorePlan } from '../../storage/backup/restorePlanner';
 import { stageRestore, type StagedRestore } from '../../storage/backup/stageRestore';
-import { createProgressTracker, type ProgressOptions } from '../../storage/progressTracker';
+import type { JobMonitor } from '../../storage/jobMonitor';
+import { createProgressTracker } from '../../storage/progressTracker';
 import { createSerialQueue } from '../../storage/serialQueue';
 import { createTemporaryDirectoryUri, discardDirectory } from '../../storage/temporaryFiles';
-import type { AppState } from '../appState';
+import { getEditorFilePaths, type AppState } from '../appState';
 import type { StoreContext } from '../storeContext';
-import { waitUntil } from '../waitUntil';
-import { waitUntilLoaded } from '../waitUntilLoaded';
-import { createSettingsActions } from './settingsActions';
+import { waitUntil, waitUntilLoaded } from '../waitUntil';
+import { updateSettings } from './settingsActions';
 
 export interface RestorePreview extends RestorePlan {
   createdAt: string;
@@ -31,29 +31,24 @@ export interface RestoreResult {
 
 export interface RestoreActions {
   /** Lets the user pick a file, then validates all of it. Changes nothing. */
-  openBackup(options?: ProgressOptions): Promise<OpenBackupResult>;
+  openBackup(monitor?: JobMonitor): Promise<OpenBackupResult>;
   /** Restores the open backup, once. `keepBothIds` names the conflicts to add as copies. */
   restoreBackup(
     keepBothIds: ReadonlySet<string>,
-    onProgress?: ProgressOptions['onProgress'],
+    onProgress?: JobMonitor['onProgress'],
   ): Promise<RestoreResult>;
   /** Deletes the files that were extracted from the open backup. */
   closeBackup(): Promise<void>;
 }
 
 function getPhoneContent(state: AppState): PhoneContent {
-  const { inspections, unreadableInspectionIds, editor, unfinishedEditors } = state;
-  const editorFilePaths = [
-    ...(editor?.heldFilePaths ?? []),
-    ...unfinishedEditors.flatMap(({ photos }) => photos.map(({ filePath }) => filePath)),
-  ];
-  return { inspections, unreadableInspectionIds, editorFilePaths };
+  const { inspections, unreadableInspectionIds } = state;
+  return { inspections, unreadableInspectionIds, editorFilePaths: getEditorFilePaths(state) };
 }
 
 export function createRestoreActions(context: StoreContext): RestoreActions {
   const { state, services, managedFiles, repository, records, writeQueue } = context;
   const { fileSystem, documentPicker } = services;
-  const settingsActions = createSettingsActions(context);
   const runInOrder = createSerialQueue();
   const stagingDirectoryUri = createTemporaryDirectoryUri(fileSystem);
   let stagedRestore: StagedRestore | null = null;
@@ -68,19 +63,19 @@ export function createRestoreActions(context: StoreContext): RestoreActions {
     return hasUnreadableSettings ? {} : getRestoredSettings(phoneSettings, settings);
   }
 
-  async function pickAndStage(options: ProgressOptions): Promise<OpenBackupResult> {
+  async function pickAndStage(monitor: JobMonitor): Promise<OpenBackupResult> {
     await discardStagedRestore();
     const pickedUri = await documentPicker.pickFile();
     if (pickedUri === null) return { status: 'cancelled' };
-    options.onProgress?.(0);
+    monitor.onProgress?.(0);
 
-    // Here the next launch deletes the picker's copy if the app is killed meanwhile.
+    // Moved to the temporary directory, so that the next launch deletes it after a kill.
     const archiveUri = `${stagingDirectoryUri}archive`;
     await fileSystem.moveFile(pickedUri, archiveUri);
     await waitUntilLoaded(state);
-    // After a lost store, the sweep removes the very paths that a restore adds.
+    // After a lost store, the sweep removes the same paths that a restore adds.
     await waitUntil(state, ({ isSweeping }) => !isSweeping);
-    const progress = createProgressTracker(options);
+    const progress = createProgressTracker(monitor);
     stagedRestore = await stageRestore(
       { fileSystem, managedFiles, progress, archiveUri, stagingDirectoryUri },
       getPhoneContent(state.getState()),
@@ -97,7 +92,8 @@ export function createRestoreActions(context: StoreContext): RestoreActions {
     await writeQueue.retryFailedWrites();
     // A retried deletion queues the removal of its files behind itself.
     await writeQueue.enqueueCleanup(() => Promise.resolve());
-    if (state.getState().hasFailedWrites) throw new Error('Earlier writes are still failing');
+    if (state.getState().hasFailedWrites)
+      throw new Error('Cannot restore while hasFailedWrites=true');
   }
 
   async function restoreSettings(staged: StagedRestore, wasPhoneEmpty: boolean): Promise<void> {
@@ -106,18 +102,18 @@ export function createRestoreActions(context: StoreContext): RestoreActions {
       ...getSettingsChanges(staged),
       ...(wasPhoneEmpty && { lastBackupAt: staged.createdAt }),
     };
-    if (Object.keys(changes).length > 0) await settingsActions.updateSettings(changes);
+    if (Object.keys(changes).length > 0) await updateSettings(context, changes);
   }
 
   return {
-    openBackup: (options = {}) =>
+    openBackup: (monitor = {}) =>
       runInOrder(async () => {
         try {
-          return await pickAndStage(options);
+          return await pickAndStage(monitor);
         } catch (error) {
-          const failure = await getFailure(fileSystem, error);
+          const failure = await getBackupFailure(fileSystem, error);
           await discardStagedRestore();
-          return options.signal?.aborted ? { status: 'cancelled' } : { status: 'failed', failure };
+          return monitor.signal?.aborted ? { status: 'cancelled' } : { status: 'failed', failure };
         }
       }),
     restoreBackup: (keepBothIds, onProgress) =>
@@ -135,7 +131,7 @@ export function createRestoreActions(context: StoreContext): RestoreActions {
           await restoreSettings(staged, wasPhoneEmpty);
           return { addedCount: stored.length, failure: null };
         } catch (error) {
-          return { addedCount: stored.length, failure: await getFailure(fileSystem, error) };
+          return { addedCount: stored.length, failure: await getBackupFailure(fileSystem, error) };
         } finally {
           // Once, because each call sorts the whole list.
           records.addStoredInspections(stored);

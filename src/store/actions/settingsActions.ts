@@ -9,26 +9,25 @@ export interface SettingsActions {
   replaceUnreadableSettings(): Promise<WriteResult>;
 }
 
-export function createSettingsActions({
-  state,
-  repository,
-  writeQueue,
-}: StoreContext): SettingsActions {
-  async function updateSettings(changes: Partial<Settings>): Promise<WriteResult> {
-    state.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
-    // Settings that did not load may belong to a newer version, so they are not overwritten.
-    if (state.getState().hasUnreadableSettings) return 'unwritten';
-    const isWritten = await writeQueue.enqueueWrite(SETTINGS_KEY, () =>
-      repository.writeSettings(state.getState().settings),
-    );
-    return isWritten ? 'saved' : 'unwritten';
-  }
+export async function updateSettings(
+  { state, repository, writeQueue }: StoreContext,
+  changes: Partial<Settings>,
+): Promise<WriteResult> {
+  state.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+  // Settings that did not load may belong to a newer version, so they are not overwritten.
+  if (state.getState().hasUnreadableSettings) return 'unwritten';
+  const isWritten = await writeQueue.enqueueWrite(SETTINGS_KEY, () =>
+    repository.writeSettings(state.getState().settings),
+  );
+  return isWritten ? 'saved' : 'unwritten';
+}
 
+export function createSettingsActions(context: StoreContext): SettingsActions {
   return {
-    updateSettings,
+    updateSettings: (changes) => updateSettings(context, changes),
     replaceUnreadableSettings() {
-      state.setState({ hasUnreadableSettings: false });
-      return updateSettings({});
+      context.state.setState({ hasUnreadableSettings: false });
+      return updateSettings(context, {});
     },
   };
 }

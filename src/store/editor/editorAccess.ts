@@ -1,7 +1,7 @@
 import type { EditorSnapshot } from '../../domain/editor/editorSnapshot';
 import type { FileSystem } from '../../services/types';
 import type { Repository } from '../../storage/repository';
-import type { AppStateStore } from '../appState';
+import { findUnfinishedEditor, type AppStateStore } from '../appState';
 import type { RecordWriter } from '../recordWriter';
 import type { WriteQueue } from '../writeQueue';
 import { getEditorSnapshot, type EditorSession } from './editorSession';
@@ -53,7 +53,7 @@ export function createEditorAccess({
       const session = getSession(editorId);
       const snapshot = session
         ? getEditorSnapshot(session)
-        : state.getState().unfinishedEditors.find(({ id }) => id === editorId);
+        : findUnfinishedEditor(state.getState(), editorId);
       if (snapshot) await repository.writeSnapshot(snapshot);
     });
   }

@@ -10,7 +10,7 @@ import { isRefusal, type Refusal } from '../../domain/inspection/refusal';
 import type { Photo } from '../../domain/photo/photo';
 import { isEditWithinSizeLimit } from '../../storage/recordSize';
 import type { Repository } from '../../storage/repository';
-import type { AppStateStore } from '../appState';
+import { findUnfinishedEditor, type AppStateStore } from '../appState';
 import type { ChangeResult, Records } from '../records';
 import type { RecordWriter } from '../recordWriter';
 import type { WriteQueue } from '../writeQueue';
@@ -20,14 +20,12 @@ import {
   getEditorSnapshot,
   hasSameValues,
   isEditorDirty,
+  isEditorOfKind,
+  type EditorKind,
   type EditorSession,
+  type EditorSessionOf,
 } from './editorSession';
 import type { PhotoImports } from './photoImports';
-
-export type EditorKind = EditorForm['kind'];
-export type EditorSessionOf<Kind extends EditorKind> = EditorSession<
-  Extract<EditorForm, { kind: Kind }>
->;
 
 /**
  * The editor closes only on 'saved' and 'unwritten'. 'ignored' is a repeated tap; 'photoFailed'
@@ -63,13 +61,6 @@ interface Dependencies {
   photoImports: PhotoImports;
 }
 
-export function isEditorOfKind<Kind extends EditorKind>(
-  session: EditorSession | null,
-  kind: Kind,
-): session is EditorSessionOf<Kind> {
-  return session?.form.kind === kind;
-}
-
 export function createEditorLifecycle({
   state,
   repository,
@@ -80,9 +71,6 @@ export function createEditorLifecycle({
   photoImports,
 }: Dependencies): EditorLifecycle {
   const { getSession, updateSession, writeSnapshot, closeSession, releaseSnapshot } = editorAccess;
-
-  const findUnfinishedEditor = (editorId: string): EditorSnapshot | undefined =>
-    state.getState().unfinishedEditors.find(({ id }) => id === editorId);
 
   function removeDiscardedSnapshot({ id, inspectionId }: EditorSnapshot): void {
     // Garbage collection waits for an unwritten record, and a kill would bring the form back.
@@ -137,7 +125,7 @@ export function createEditorLifecycle({
     },
     resumeEditor(editorId) {
       if (getSession()?.openPicker) return false;
-      const snapshot = findUnfinishedEditor(editorId);
+      const snapshot = findUnfinishedEditor(state.getState(), editorId);
       if (!snapshot || !canResumeEditor(snapshot, records.getInspection(snapshot.inspectionId))) {
         return false;
       }
@@ -150,16 +138,16 @@ export function createEditorLifecycle({
       return true;
     },
     async saveEditor(kind, getEdited) {
-      const tappedSession = getSession();
-      if (!tappedSession || tappedSession.isSaving) return 'ignored';
-      updateSession(tappedSession.id, () => ({ isSaving: true }));
-      await photoImports.waitForImports(tappedSession.id);
-      const session = getSession(tappedSession.id);
-      updateSession(tappedSession.id, () => ({ isSaving: false }));
+      const initialSession = getSession();
+      if (!initialSession || initialSession.isSaving) return 'ignored';
+      updateSession(initialSession.id, () => ({ isSaving: true }));
+      await photoImports.waitForImports(initialSession.id);
+      const session = getSession(initialSession.id);
+      updateSession(initialSession.id, () => ({ isSaving: false }));
 
       if (!isEditorOfKind(session, kind) || !session.isSaving) return 'ignored';
       // `getEdited` holds the values as they were validated when Save was tapped.
-      if (!hasSameValues(session.form, tappedSession.form)) return 'changedWhileSaving';
+      if (!hasSameValues(session.form, initialSession.form)) return 'changedWhileSaving';
       if (session.failedImages.length > 0) return 'photoFailed';
       const edited = getEdited(session);
       if (isRefusal(edited)) return edited;
@@ -173,7 +161,7 @@ export function createEditorLifecycle({
     discardEditor,
     suspendEditor,
     discardUnfinishedEditor(editorId) {
-      const snapshot = findUnfinishedEditor(editorId);
+      const snapshot = findUnfinishedEditor(state.getState(), editorId);
       if (!snapshot) return;
       releaseSnapshot(snapshot);
       removeDiscardedSnapshot(snapshot);

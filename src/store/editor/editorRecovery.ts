@@ -66,8 +66,8 @@ export async function recoverEditors(
   }
 }
 
-/** Keeps the photos of unfinished forms whose inspection never reached storage. */
-export async function rescueAbandonedPhotos(context: StoreContext): Promise<void> {
+/** Moves the photos of forms whose inspection never reached storage to the recovery directory. */
+export async function recoverOrphanedEditorPhotos(context: StoreContext): Promise<void> {
   const { state, services, records, editorLifecycle } = context;
   const { editor, unfinishedEditors } = state.getState();
   const inspectionEditors = [...(editor ? [editor] : []), ...unfinishedEditors].filter(

@@ -23,10 +23,22 @@ export interface EditorSession<Form extends EditorForm = EditorForm> extends Edi
   initialContent: Pick<EditorSnapshot, 'form' | 'photos'> | null;
   /** Every photo file that the form has held, including those removed from it since. */
   heldFilePaths: readonly string[];
-  /** Images that could not be stored or did not fit. They are kept until the form closes, for a retry. */
+  /** Images that could not be stored or did not fit, kept for a retry until the form closes. */
   failedImages: readonly PickedImage[];
   photoProblem: PhotoProblem | null;
   isSaving: boolean;
+}
+
+export type EditorKind = EditorForm['kind'];
+export type EditorSessionOf<Kind extends EditorKind> = EditorSession<
+  Extract<EditorForm, { kind: Kind }>
+>;
+
+export function isEditorOfKind<Kind extends EditorKind>(
+  session: EditorSession | null,
+  kind: Kind,
+): session is EditorSessionOf<Kind> {
+  return session?.form.kind === kind;
 }
 
 function serializeContent({ form, photos }: Pick<EditorSnapshot, 'form' | 'photos'>): string {

@@ -3,7 +3,8 @@ import type { FileSystem } from '../../services/types';
 import { isCausedByFullDisk, isLowOnSpace } from '../../storage/diskSpace';
 import type { PhotoFiles } from '../../storage/photoFiles';
 import { createSerialQueue } from '../../storage/serialQueue';
-import type { AppStateStore } from '../appState';
+import { discardPickedFile } from '../../storage/temporaryFiles';
+import { findUnfinishedEditor, type AppStateStore } from '../appState';
 import type { RecordWriter } from '../recordWriter';
 import { waitUntil } from '../waitUntil';
 import type { EditorAccess } from './editorAccess';
@@ -13,7 +14,7 @@ import { getFreePhotoSlotCount, type EditorSession } from './editorSession';
 export interface PhotoImports {
   /** Imports as many of `images` as the form has room for, and keeps the others for a retry. */
   startImports(editorId: string, images: readonly PickedImage[]): void;
-  /** Also waits for an open picker, which can take seconds to deliver after it has left the screen. */
+  /** Also waits for an open picker, whose result can arrive seconds after it has closed. */
   waitForImports(editorId: string): Promise<void>;
   deleteImages(images: readonly PickedImage[]): void;
 }
@@ -35,11 +36,6 @@ export function createPhotoImports({
 }: Dependencies): PhotoImports {
   const runInOrder = createSerialQueue();
   const { getSession, updateSession, writeSnapshot } = editorAccess;
-
-  /** A copy that cannot be deleted is left in the cache, which the system clears. */
-  function deletePickedImage({ uri }: PickedImage): Promise<void> {
-    return fileSystem.deleteFile(uri).catch(() => undefined);
-  }
 
   async function importImage(
     { id, inspectionId }: EditorSession,
@@ -63,7 +59,7 @@ export function createPhotoImports({
         pendingImages: getOtherImages(session),
       }));
       // After a failed write, the stored snapshot still lists the picked copy.
-      if (await writeSnapshot(id)) await deletePickedImage(image);
+      if (await writeSnapshot(id)) await discardPickedFile(fileSystem, image.uri);
     } catch (error) {
       const isFull = await isCausedByFullDisk(fileSystem, error);
       updateSession(id, (session) => ({
@@ -76,13 +72,12 @@ export function createPhotoImports({
   }
 
   function deleteImages(images: readonly PickedImage[]): void {
-    for (const image of images) void deletePickedImage(image);
+    for (const { uri } of images) void discardPickedFile(fileSystem, uri);
   }
 
   /** An unfinished form imports `images` when it is resumed. A discarded one has no use for them. */
   function addToClosedEditor(editorId: string, images: readonly PickedImage[]): void {
-    const { unfinishedEditors } = state.getState();
-    const snapshot = unfinishedEditors.find(({ id }) => id === editorId);
+    const snapshot = findUnfinishedEditor(state.getState(), editorId);
     if (!snapshot) return deleteImages(images);
     const pendingImages = [...snapshot.pendingImages, ...images];
     editorAccess.replaceUnfinishedEditor({ ...snapshot, pendingImages, openPicker: null });

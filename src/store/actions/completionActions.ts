@@ -1,14 +1,21 @@
 import { canResumeEditor, findCompletionBlocker } from '../../domain/editor/editorSnapshot';
-import { completeInspection } from '../../domain/inspection/inspectionEdits';
+import type { Inspection } from '../../domain/inspection/inspection';
+import { completeInspection, reopenInspection } from '../../domain/inspection/inspectionEdits';
+import type { Refusal } from '../../domain/inspection/refusal';
+import type { SignOff } from '../../domain/signOff/signOff';
 import {
   clearSignatures,
   createBlankSignOffValues,
   type SignOffValues,
 } from '../../domain/signOff/signOffForm';
+import { saveDraftEditor } from '../editor/draftEditors';
 import type { EditorSaveResult } from '../editor/editorLifecycle';
+import type { ChangeResult } from '../records';
 import type { StoreContext } from '../storeContext';
 
-export interface SignOffActions {
+export interface CompletionActions {
+  /** Completes the inspection without a sign-off. */
+  completeInspection(inspectionId: string): Promise<ChangeResult>;
   /**
    * Returns false unless the inspection is a draft. An unfinished form keeps its text, and keeps
    * its signatures only if the inspection has not changed since.
@@ -16,12 +23,27 @@ export interface SignOffActions {
   openSignOffEditor(inspectionId: string): boolean;
   /** Completes the inspection. */
   saveSignOffEditor(values: SignOffValues): Promise<EditorSaveResult>;
+  reopenInspection(inspectionId: string): Promise<ChangeResult>;
 }
 
-export function createSignOffActions(context: StoreContext): SignOffActions {
+export function createCompletionActions(context: StoreContext): CompletionActions {
   const { state, records, editorLifecycle } = context;
 
+  function completeUnlessBlocked(
+    inspection: Inspection,
+    signOff: SignOff | null,
+    now: string,
+  ): Inspection | Refusal {
+    return findCompletionBlocker(state.getState().unfinishedEditors, inspection.id)
+      ? 'unfinishedForm'
+      : completeInspection(inspection, signOff, now);
+  }
+
   return {
+    completeInspection: (inspectionId) =>
+      records.changeDraft(inspectionId, (inspection, now) =>
+        completeUnlessBlocked(inspection, null, now),
+      ),
     openSignOffEditor(inspectionId) {
       const inspection = records.getInspection(inspectionId);
       if (inspection?.status !== 'draft') return false;
@@ -45,12 +67,9 @@ export function createSignOffActions(context: StoreContext): SignOffActions {
       });
     },
     saveSignOffEditor: (values) =>
-      editorLifecycle.saveEditor('signOff', ({ inspectionId }) =>
-        records.getEditedDraft(inspectionId, (inspection, now) =>
-          findCompletionBlocker(state.getState().unfinishedEditors, inspectionId)
-            ? 'unfinishedForm'
-            : completeInspection(inspection, { ...values, signedAt: now }, now),
-        ),
+      saveDraftEditor(context, 'signOff', (inspection, _session, now) =>
+        completeUnlessBlocked(inspection, { ...values, signedAt: now }, now),
       ),
+    reopenInspection: (inspectionId) => records.changeInspection(inspectionId, reopenInspection),
   };
 }
