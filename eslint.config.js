@@ -69,7 +69,11 @@ module.exports = defineConfig(
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },
-    rules: { eqeqeq: 'error', 'no-warning-comments': 'error' },
+    rules: {
+      eqeqeq: 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'no-warning-comments': 'error',
+    },
   },
   {
     files: typeScriptFiles,

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { ScenarioName } from '../scenarios/scenarioNames';
-import type { ScreenshotEntry } from './screenshotEntry';
 import { START_TIME } from './displays';
+import type { ScreenshotEntry } from './screenshotEntry';
 
 const LAUNCH_TIMEOUT_MS = 180_000;
 const QUIET_PERIOD_MS = 400;

@@ -1,8 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildDefect, buildPhoto } from '../builders/inspectionBuilders';
-import { flushUpdates, renderApp } from '../support/renderApp';
-import { getHtmlText } from '../support/reportText';
 import {
   addPhoto,
   CHIP_ROW,
@@ -15,6 +13,8 @@ import {
   pressInDialog,
   saveForm,
 } from '../support/inspectorSteps';
+import { flushUpdates, renderApp } from '../support/renderApp';
+import { getHtmlText } from '../support/reportText';
 
 async function calculatePlan(lotSize, aql) {
   const { press } = await renderApp();

@@ -2,9 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { buildInspection } from '../builders/inspectionBuilders';
-import { flushUpdates, renderApp } from '../support/renderApp';
-import { getHtmlText } from '../support/reportText';
-import { setTimeZone } from '../support/timeZone';
 import {
   createInspection,
   enterText,
@@ -14,6 +11,9 @@ import {
   openMugs,
   saveForm,
 } from '../support/inspectorSteps';
+import { flushUpdates, renderApp } from '../support/renderApp';
+import { getHtmlText } from '../support/reportText';
+import { setTimeZone } from '../support/timeZone';
 
 it('shows 2026-03-01 as 1 March in the list, the editor and the report in Los Angeles', async () => {
   setTimeZone('America/Los_Angeles');

@@ -2,8 +2,6 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakeImage, decodeFakeImage } from '../../dev/fakes/fakeImage';
 import { buildDefect, buildPhoto } from '../builders/inspectionBuilders';
-import { flushUpdates } from '../support/renderApp';
-import { getHtmlText } from '../support/reportText';
 import {
   addPhoto,
   CHIP_ROW,
@@ -17,6 +15,8 @@ import {
   pressInDialog,
   saveForm,
 } from '../support/inspectorSteps';
+import { flushUpdates } from '../support/renderApp';
+import { getHtmlText } from '../support/reportText';
 
 const savedPhoto = buildPhoto();
 

@@ -3,7 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeImage } from '../../dev/fakes/fakeImage';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { buildDefect, buildInspection, buildPhoto } from '../builders/inspectionBuilders';
-import { changeAppState, flushUpdates, renderApp, seedDevice } from '../support/renderApp';
 import {
   addPhoto,
   CHIP_ROW,
@@ -16,6 +15,7 @@ import {
   pressInDialog,
   saveForm,
 } from '../support/inspectorSteps';
+import { changeAppState, flushUpdates, renderApp, seedDevice } from '../support/renderApp';
 
 async function startDefect(overrides = {}) {
   const app = await openMugs(overrides);

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { AppText } from '../AppText';
 import { SEVERITY_LABELS } from '../../domain/inspection/severity';
 import type { ClassResult } from '../../domain/inspection/verdict';
 import { formatNumber } from '../../domain/text/numbers';
 import { durations, spacing, useTheme } from '../../theme';
+import { AppText } from '../AppText';
 
 const RING_SIZE = 62;
 const STROKE_WIDTH = 6;

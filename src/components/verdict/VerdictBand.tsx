@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { VERDICT_LABELS, type Verdict } from '../../domain/inspection/verdict';
+import { durations, MAX_FONT_SCALE, spacing, typography, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { VERDICT_APPEARANCES } from '../VerdictBadge';
-import { VERDICT_LABELS, type Verdict } from '../../domain/inspection/verdict';
-import { durations, MAX_FONT_SCALE, spacing, typography, useTheme } from '../../theme';
 
 /** Room for a reason of two lines, so that the rows below stay put when +1 changes the verdict. */
 const TEXT_HEIGHT = typography.heading.lineHeight + 2 * typography.caption.lineHeight;

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Divider } from '../Divider';
 import {
   getClassPlans,
   getCountingNotes,
@@ -15,6 +12,9 @@ import { formatLevel } from '../../domain/sampling/parameters';
 import { formatDate, formatTime, getCalendarDate } from '../../domain/text/dates';
 import { formatNumber } from '../../domain/text/numbers';
 import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
 import { ClassCounter } from './ClassCounter';
 import { VerdictBand } from './VerdictBand';
 

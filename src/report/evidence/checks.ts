@@ -1,4 +1,3 @@
-import { splitIntoChunks } from '../../domain/chunks';
 import {
   CHECK_RESULT_LABELS,
   type Check,
@@ -10,6 +9,7 @@ import {
   formatMeasurementSpecification,
   isReadingWithinTolerance,
 } from '../../domain/checks/measurement';
+import { splitIntoChunks } from '../../domain/chunks';
 import { formatCount } from '../../domain/text/numbers';
 import { attachHeading, renderParagraphs } from '../html/blocks';
 import { html, type Html } from '../html/html';

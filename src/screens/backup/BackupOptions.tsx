@@ -2,11 +2,11 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { ContentCells } from '../../components/backup/ContentCells';
-import { formatSpaceRequest, type ProblemText } from '../../components/problemTexts';
 import { BottomBarButton } from '../../components/BottomBarButton';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Notice } from '../../components/Notice';
+import { formatSpaceRequest, type ProblemText } from '../../components/problemTexts';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import {
   countContents,

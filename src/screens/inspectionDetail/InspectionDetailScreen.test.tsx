@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { openMugs, pressInDialog } from '../../../tests/support/inspectorSteps';
 import { buildDefect, buildPhoto } from '../../../tests/builders/inspectionBuilders';
+import { openMugs, pressInDialog } from '../../../tests/support/inspectorSteps';
 import { findDialog, flushUpdates } from '../../../tests/support/renderApp';
 import { createCheck } from '../../domain/checks/check';
 

@@ -1,9 +1,9 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
-import { SHARE_PROBLEM_TEXTS } from '../../components/problemTexts';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { SHARE_PROBLEM_TEXTS } from '../../components/problemTexts';
 import { Spinner } from '../../components/Spinner';
 import type { CsvTableName } from '../../domain/csv/csvTables';
 import { formatCount } from '../../domain/text/numbers';
