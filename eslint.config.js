@@ -90,7 +90,7 @@ module.exports = defineConfig(
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      // Assets, and the PDF library, which is evaluated on first use to keep launch fast.
+      // Assets, and the PDF and tar libraries, which are evaluated on first use, not at launch.
       '@typescript-eslint/no-require-imports': [
         'error',
         { allow: ['/assemblePdf$', '/tarStreams$', '\\.(jpg|png|ttf)$'] },
@@ -189,7 +189,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['*.js', 'plugins/**/*.js'],
+    files: ['*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
 );

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { EXPO_CLI_PATH } from '../server/paths';
 import { getBundleProblems } from './bundleProblems';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
@@ -18,7 +19,7 @@ function readOutputFile(relativePath: string): Buffer {
 execFileSync(
   process.execPath,
   [
-    require.resolve('expo/bin/cli'),
+    EXPO_CLI_PATH,
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--source-maps',

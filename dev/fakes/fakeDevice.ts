@@ -116,6 +116,10 @@ export class FakeDevice {
     return storedBytes.length === bytes.length;
   }
 
+  writeFileOrThrow(uri: string, bytes: Uint8Array): void {
+    if (!this.writeFile(uri, bytes)) throw new Error(`Failed to write ${uri}`);
+  }
+
   deleteFile(uri: string): void {
     this.availableByteCount += this.files.get(uri)?.length ?? 0;
     this.files.delete(uri);

@@ -14,7 +14,7 @@ async function createBlankPdf(request: PrintRequest, pageCount: number): Promise
 }
 
 function writeTemporaryFile(device: FakeDevice, uri: string, bytes: Uint8Array): string {
-  if (!device.writeFile(uri, bytes)) throw new Error(`Failed to write ${uri}`);
+  device.writeFileOrThrow(uri, bytes);
   return uri;
 }
 

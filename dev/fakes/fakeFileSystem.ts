@@ -8,14 +8,10 @@ export function createFakeFileSystem(appProcess: FakeProcess): FileSystem {
   const { device } = appProcess;
   const runCall = appProcess.runCall.bind(appProcess);
 
-  function writeOrThrow(uri: string, bytes: Uint8Array): void {
-    if (!device.writeFile(uri, bytes)) throw new Error(`Failed to write ${uri}`);
-  }
-
   // A failure or a kill at `finishWrite` leaves half a file, as a non-atomic write does.
   function writeInTwoSteps(uri: string, bytes: Uint8Array): Promise<void> {
-    writeOrThrow(uri, bytes.subarray(0, Math.floor(bytes.length / 2)));
-    return runCall('finishWrite', uri, () => writeOrThrow(uri, bytes));
+    device.writeFileOrThrow(uri, bytes.subarray(0, Math.floor(bytes.length / 2)));
+    return runCall('finishWrite', uri, () => device.writeFileOrThrow(uri, bytes));
   }
 
   function createReader(uri: string): FileReader {
@@ -33,11 +29,11 @@ export function createFakeFileSystem(appProcess: FakeProcess): FileSystem {
   }
 
   function createWriter(uri: string): FileWriter {
-    writeOrThrow(uri, new Uint8Array());
+    device.writeFileOrThrow(uri, new Uint8Array());
     return {
       write: (bytes) =>
         runCall('write', uri, () =>
-          writeOrThrow(uri, Buffer.concat([device.readFile(uri), bytes])),
+          device.writeFileOrThrow(uri, Buffer.concat([device.readFile(uri), bytes])),
         ),
       close: () => appProcess.runOperation(() => undefined),
     };

@@ -35,12 +35,9 @@ export interface PreviewServer {
 
 /** Stops another site from reaching the server through DNS rebinding. */
 const requireLoopbackHost: RequestHandler = (request, response, next) => {
-  if (LOOPBACK_HOSTNAMES.includes(request.hostname)) next();
-  else
-    response
-      .status(403)
-      .type('text')
-      .send(`Host must be ${LOOPBACK_HOSTNAMES.join(' or ')}`);
+  if (LOOPBACK_HOSTNAMES.includes(request.hostname)) return next();
+  const message = `Host must be ${LOOPBACK_HOSTNAMES.join(' or ')}`;
+  response.status(403).type('text').send(message);
 };
 
 function createPrintHandler(printer: PdfPrinter): RequestHandler {

@@ -16,9 +16,3 @@ export function createIntegerSchema(
 ): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(minValue), v.maxValue(maxValue));
 }
-
-const fractionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
-
-/** A position as fractions of a width and a height, from the top left corner. */
-export const relativePointSchema = v.object({ x: fractionSchema, y: fractionSchema });
-export type RelativePoint = v.InferOutput<typeof relativePointSchema>;

@@ -15,7 +15,10 @@ function getSeverityRank({ severity }: Defect): number {
 /** Numbers the defects from the most serious and most frequent. Unclassified ones come last. */
 export function getNumberedDefects(defects: readonly Defect[], verdict: Verdict): NumberedDefect[] {
   return [...defects]
-    .sort((a, b) => getSeverityRank(a) - getSeverityRank(b) || b.quantity - a.quantity)
+    .sort(
+      (first, second) =>
+        getSeverityRank(first) - getSeverityRank(second) || second.quantity - first.quantity,
+    )
     .map((defect, index) => ({
       ...defect,
       number: index + 1,

@@ -1,4 +1,4 @@
-import type { Size } from '../domain/photo/annotation';
+import type { Size } from '../domain/geometry';
 import type { Settings } from '../domain/settings/settings';
 
 /** In points. */

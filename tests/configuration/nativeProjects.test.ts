@@ -6,22 +6,22 @@ import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import appConfig from '../../app.json';
+import { EXPO_CLI_PATH, PROJECT_DIRECTORY } from '../../dev/server/paths';
 import easConfig from '../../eas.json';
 
-const projectDirectory = path.resolve(__dirname, '../..');
 let outputDirectory: string;
 
 beforeAll(() => {
   outputDirectory = mkdtempSync(path.join(tmpdir(), 'lotmark-prebuild-'));
   for (const name of ['app.json', 'assets', 'package.json', 'plugins']) {
-    cpSync(path.join(projectDirectory, name), getOutputPath(name), { recursive: true });
+    cpSync(path.join(PROJECT_DIRECTORY, name), getOutputPath(name), { recursive: true });
   }
   symlinkSync(
-    path.join(projectDirectory, 'node_modules'),
+    path.join(PROJECT_DIRECTORY, 'node_modules'),
     getOutputPath('node_modules'),
     'junction',
   );
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+  execFileSync(process.execPath, [EXPO_CLI_PATH, 'prebuild', '--no-install'], {
     cwd: outputDirectory,
     env: { ...process.env, CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
     stdio: 'pipe',

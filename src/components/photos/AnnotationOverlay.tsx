@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { getAnnotationStrokes, type Annotation, type Size } from '../../domain/photo/annotation';
+import type { Size } from '../../domain/geometry';
+import { getAnnotationStrokes, type Annotation } from '../../domain/photo/annotation';
 
 interface AnnotationOverlayProps {
   annotations: readonly Annotation[];

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Annotation, Size } from '../../domain/photo/annotation';
+import type { Size } from '../../domain/geometry';
+import type { Annotation } from '../../domain/photo/annotation';
 import type { Photo } from '../../domain/photo/photo';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';

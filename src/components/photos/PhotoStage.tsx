@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Annotation, Size } from '../../domain/photo/annotation';
+import type { Size } from '../../domain/geometry';
+import type { Annotation } from '../../domain/photo/annotation';
 import type { Photo } from '../../domain/photo/photo';
 import { PhotoPage } from './PhotoPage';
 import { useDrawing, type DrawingTool } from './useDrawing';

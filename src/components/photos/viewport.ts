@@ -1,4 +1,4 @@
-import type { Size } from '../../domain/photo/annotation';
+import type { Size } from '../../domain/geometry';
 
 export interface Point {
   x: number;

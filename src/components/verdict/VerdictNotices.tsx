@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { Check } from '../../domain/checks/check';
-import { formatFailedChecks, getCheckSummary, isOnHold } from '../../domain/checks/checkSummary';
+import {
+  formatFailedChecks,
+  getCheckSummary,
+  HOLD_LABEL,
+  isOnHold,
+} from '../../domain/checks/checkSummary';
 import type { Verdict } from '../../domain/inspection/verdict';
 import { Notice } from '../Notice';
 
@@ -16,7 +21,7 @@ export function VerdictNotices({ verdict, checks }: VerdictNoticesProps): ReactE
       {isOnHold(verdict.outcome, checks) && (
         <Notice
           icon="hand-left-outline"
-          title="Hold for buyer"
+          title={HOLD_LABEL}
           message={formatFailedChecks(getCheckSummary(checks).failedNames)}
         />
       )}

@@ -28,7 +28,7 @@ export function upsertCheck(inspection: Inspection, input: Check): Inspection | 
   return { ...inspection, checks: [...checks, check] };
 }
 
-/** Leaves a standard check in place. */
+/** Never removes a standard check. */
 export function removeCheck(inspection: Inspection, checkId: string): Inspection {
   const checks = inspection.checks.filter(({ id }) => id !== checkId || isStandardCheck(id));
   return { ...inspection, checks };

@@ -1,6 +1,8 @@
 import type { VerdictOutcome } from '../inspection/verdict';
 import type { Check, CheckResult } from './check';
 
+export const HOLD_LABEL = 'Hold for buyer';
+
 export interface CheckSummary {
   failedNames: string[];
   passedCount: number;
@@ -19,7 +21,7 @@ export function getCheckSummary(checks: readonly Check[]): CheckSummary {
   };
 }
 
-/** A failed check never changes the AQL verdict; beside Accept it adds "Hold for buyer". */
+/** A failed check never changes the AQL verdict; beside Accept it adds `HOLD_LABEL`. */
 export function isOnHold(outcome: VerdictOutcome, checks: readonly Check[]): boolean {
   return outcome === 'accept' && checks.some(({ result }) => result === 'fail');
 }
@@ -27,6 +29,6 @@ export function isOnHold(outcome: VerdictOutcome, checks: readonly Check[]): boo
 /** Returns a sentence such as "Packing failed." for a non-empty `failedNames`. */
 export function formatFailedChecks(failedNames: readonly string[]): string {
   return failedNames.length === 1
-    ? `${failedNames.join('')} failed.`
+    ? `${failedNames[0]} failed.`
     : `${failedNames.length} checks failed: ${failedNames.join('; ')}.`;
 }

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { getCheckSummary, isOnHold } from '../checks/checkSummary';
 import { formatClassAql } from '../inspection/classPlans';
 import { getAllPhotos, type Inspection } from '../inspection/inspection';
-import { SEVERITIES, SEVERITY_LABELS } from '../inspection/severity';
+import { formatSeverity, SEVERITIES, SEVERITY_LABELS } from '../inspection/severity';
 import { getVerdict, VERDICT_LABELS, type ClassResult } from '../inspection/verdict';
 import { formatLevel } from '../sampling/parameters';
 
@@ -102,7 +102,7 @@ function getDefectRows(inspection: Inspection): Row[] {
   return inspection.defects.map(({ severity, description, quantity, notes, photos }) => [
     ...getCommonCells(inspection),
     formatBoolean(inspection.restoredFrom !== null),
-    severity ? SEVERITY_LABELS[severity] : 'Unclassified',
+    formatSeverity(severity),
     description,
     quantity,
     formatBoolean(classResults.some((result) => result.severity === severity && result.plan)),

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { MAX_LONG_TEXT_LENGTH, MAX_QUANTITY, MAX_SHORT_TEXT_LENGTH } from '../inspection/limits';
-import { SEVERITIES } from '../inspection/severity';
 import { idSchema } from '../schemaFields';
 import { createTextFieldSchema } from '../text/textField';
 import {
@@ -9,13 +8,13 @@ import {
   parseWholeNumber,
   type WholeNumberRange,
 } from '../text/wholeNumber';
-import type { Defect } from './defect';
+import { defectSchema, type Defect } from './defect';
 
 export const QUANTITY_RANGE: WholeNumberRange = { min: 1, max: MAX_QUANTITY };
 
 /** The form as typed, valid or not. */
 const defectFormValuesSchema = v.object({
-  severity: v.nullable(v.picklist(SEVERITIES)),
+  severity: defectSchema.entries.severity,
   description: v.string(),
   quantity: v.string(),
   notes: v.string(),
@@ -32,7 +31,7 @@ export type DefectForm = v.InferOutput<typeof defectFormSchema>;
 
 /** Validates the form and converts it to the fields of a defect. */
 export const defectFieldsSchema = v.object({
-  severity: defectFormValuesSchema.entries.severity,
+  severity: defectSchema.entries.severity,
   description: createTextFieldSchema(MAX_SHORT_TEXT_LENGTH, 'Describe the defect'),
   quantity: createWholeNumberFieldSchema(QUANTITY_RANGE),
   notes: createTextFieldSchema(MAX_LONG_TEXT_LENGTH),
@@ -47,13 +46,8 @@ export function createBlankDefectForm(defectId: string): DefectForm {
   };
 }
 
-export function createDefectForm({
-  id,
-  severity,
-  description,
-  quantity,
-  notes,
-}: Defect): DefectForm {
+export function createDefectForm(defect: Defect): DefectForm {
+  const { id, severity, description, quantity, notes } = defect;
   return {
     kind: 'defect',
     defectId: id,

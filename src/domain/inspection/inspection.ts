@@ -31,7 +31,7 @@ export type PlanParameters = v.InferOutput<typeof planParametersSchema>;
 export type ClassAql = PlanParameters['aqlCritical'];
 
 /** Optional text is an empty string. */
-const inspectionHeaderSchema = v.object({
+export const inspectionHeaderSchema = v.object({
   title: v.string(),
   supplier: v.string(),
   reference: v.string(),

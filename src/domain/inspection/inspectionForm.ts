@@ -2,34 +2,28 @@ import * as v from 'valibot';
 
 import { checkSchema, createStandardChecks } from '../checks/check';
 import { LOT_SIZE_RANGE } from '../sampling/lotSize';
-import { INSPECTION_TYPES, LEVELS } from '../sampling/parameters';
-import { calendarDateSchema } from '../schemaFields';
 import type { Settings } from '../settings/settings';
 import { createTextFieldSchema } from '../text/textField';
 import { createWholeNumberFieldSchema } from '../text/wholeNumber';
 import { hasInspectedClass, NO_INSPECTED_CLASS_MESSAGE } from './classPlans';
-import { classAqlEntries, earlierInspectionSchema, type InspectionHeader } from './inspection';
+import {
+  earlierInspectionSchema,
+  inspectionHeaderSchema,
+  type InspectionHeader,
+} from './inspection';
 import { MAX_SHORT_TEXT_LENGTH } from './limits';
 
 /** The form as typed, valid or not. */
 const inspectionFormValuesSchema = v.object({
-  title: v.string(),
-  supplier: v.string(),
-  reference: v.string(),
-  buyer: v.string(),
-  factoryLocation: v.string(),
-  inspectionDate: calendarDateSchema,
+  ...inspectionHeaderSchema.entries,
   lotSize: v.string(),
-  level: v.picklist(LEVELS),
-  inspectionType: v.picklist(INSPECTION_TYPES),
-  ...classAqlEntries,
 });
 export type InspectionFormValues = v.InferOutput<typeof inspectionFormValuesSchema>;
 
 const optionalTextSchema = createTextFieldSchema(MAX_SHORT_TEXT_LENGTH);
 
-/** Validates the form on Save. */
-export const validInspectionFormSchema: v.GenericSchema<InspectionFormValues, InspectionHeader> =
+/** Validates the form and converts it to the header of an inspection. */
+export const inspectionFieldsSchema: v.GenericSchema<InspectionFormValues, InspectionHeader> =
   v.pipe(
     v.object({
       ...inspectionFormValuesSchema.entries,

@@ -24,7 +24,7 @@ export const reportExportSchema = v.object({
   /** Identifies the inspection content and settings that were printed, to detect a stale file. */
   contentHash: v.string(),
   /** The number of photos that were printed as a placeholder because their file was missing. */
-  missingPhotoCount: v.optional(createIntegerSchema(0), 0),
+  missingPhotoCount: createIntegerSchema(0),
   pageCount: createIntegerSchema(1),
   byteCount: createIntegerSchema(0),
 });
@@ -38,7 +38,7 @@ export type ReportRevision = Pick<ReportExport, 'revision' | 'replaces'>;
 type ReplacedRevision = NonNullable<ReportExport['replaces']>;
 type PrintedContent = Pick<ReportExport, 'contentHash' | 'missingPhotoCount'>;
 
-function toReplacedRevision({ revision, verdictAtExport }: ReportExport): ReplacedRevision {
+function getReplacedRevision({ revision, verdictAtExport }: ReportExport): ReplacedRevision {
   return { revision, verdict: verdictAtExport };
 }
 
@@ -66,7 +66,7 @@ export function getNextRevision(
     latestExport.missingPhotoCount === missingPhotoCount;
   return isUnchanged
     ? { revision: latestExport.revision, replaces: latestExport.replaces }
-    : { revision: latestExport.revision + 1, replaces: toReplacedRevision(latestExport) };
+    : { revision: latestExport.revision + 1, replaces: getReplacedRevision(latestExport) };
 }
 
 /**
@@ -82,7 +82,7 @@ export function getReplacedRevisions(
     .filter(({ isDraft, revision }) => !isDraft && revision < replaces.revision)
     .at(-1);
   return replaces.verdict === 'pending' && lastCompletedExport
-    ? [replaces, toReplacedRevision(lastCompletedExport)]
+    ? [replaces, getReplacedRevision(lastCompletedExport)]
     : [replaces];
 }
 

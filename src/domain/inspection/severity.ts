@@ -7,3 +7,7 @@ export const SEVERITY_LABELS: Record<Severity, string> = {
   major: 'Major',
   minor: 'Minor',
 };
+
+export function formatSeverity(severity: Severity | null): string {
+  return severity ? SEVERITY_LABELS[severity] : 'Unclassified';
+}

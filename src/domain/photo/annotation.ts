@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { relativePointSchema } from '../schemaFields';
+import { relativePointSchema, type Size } from '../geometry';
 
 /** An arrow points from `start` to `end`. A circle has its centre at `start` and passes `end`. */
 export const annotationSchema = v.object({
@@ -9,11 +9,6 @@ export const annotationSchema = v.object({
   end: relativePointSchema,
 });
 export type Annotation = v.InferOutput<typeof annotationSchema>;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface AnnotationStroke {
   /** SVG path data in the coordinates of the photo's `size`. */

@@ -1,5 +1,5 @@
-import type { RelativePoint } from '../schemaFields';
-import type { Annotation, Size } from './annotation';
+import { normalizePoint, type RelativePoint, type Size } from '../geometry';
+import type { Annotation } from './annotation';
 
 /** Finer than one pixel of a 2,000 px photo. */
 const COORDINATE_STEP_COUNT = 10_000;
@@ -7,23 +7,14 @@ const COORDINATE_STEP_COUNT = 10_000;
 /** As fractions of the photo's short edge. */
 const TAP_SPANS: Record<Annotation['kind'], number> = { arrow: 0.18, circle: 0.08 };
 
-function normalizeCoordinate(value: number): number {
-  const clampedValue = Math.min(Math.max(value, 0), 1);
-  return Math.round(clampedValue * COORDINATE_STEP_COUNT) / COORDINATE_STEP_COUNT;
-}
-
-function normalizePoint({ x, y }: RelativePoint): RelativePoint {
-  return { x: normalizeCoordinate(x), y: normalizeCoordinate(y) };
-}
-
 /** Clamps both points to the photo. Returns null if the drag leaves no mark on it. */
 export function createDraggedAnnotation(
   kind: Annotation['kind'],
   dragStart: RelativePoint,
   dragEnd: RelativePoint,
 ): Annotation | null {
-  const start = normalizePoint(dragStart);
-  const end = normalizePoint(dragEnd);
+  const start = normalizePoint(dragStart, COORDINATE_STEP_COUNT);
+  const end = normalizePoint(dragEnd, COORDINATE_STEP_COUNT);
   const isOutside = (['x', 'y'] as const).some(
     (axis) => start[axis] === end[axis] && (start[axis] === 0 || start[axis] === 1),
   );

@@ -32,7 +32,12 @@ export interface NextLot {
   inspectionDate: string;
 }
 
+/** The numbers of lots in the switching rules of Z1.4. */
+const TIGHTENING_WINDOW_LENGTH = 5;
+const TIGHTENING_REJECTION_COUNT = 2;
+const NORMAL_STREAK_LENGTH = 5;
 const REDUCED_STREAK_LENGTH = 10;
+const DISCONTINUING_REJECTION_COUNT = 5;
 
 function getSeriesLot(inspection: Inspection): SeriesLot {
   const { outcome, classResults } = getVerdict(inspection);
@@ -65,8 +70,8 @@ function hasAcceptedStreak(run: SeriesLot[], lotCount: number): boolean {
 }
 
 function getNormalAdvice(run: SeriesLot[]): SwitchingAdvice | null {
-  const recentLots = run.slice(0, 5);
-  if (recentLots.filter(isRejected).length >= 2) {
+  const recentLots = run.slice(0, TIGHTENING_WINDOW_LENGTH);
+  if (recentLots.filter(isRejected).length >= TIGHTENING_REJECTION_COUNT) {
     return { rule: 'normalToTightened', inspectionType: 'tightened', lots: recentLots };
   }
   if (hasAcceptedStreak(run, REDUCED_STREAK_LENGTH)) {
@@ -77,14 +82,15 @@ function getNormalAdvice(run: SeriesLot[]): SwitchingAdvice | null {
 }
 
 function getTightenedAdvice(run: SeriesLot[]): SwitchingAdvice {
-  if (hasAcceptedStreak(run, 5)) {
-    return { rule: 'tightenedToNormal', inspectionType: 'normal', lots: run.slice(0, 5) };
+  const recentLots = run.slice(0, NORMAL_STREAK_LENGTH);
+  if (hasAcceptedStreak(run, NORMAL_STREAK_LENGTH)) {
+    return { rule: 'tightenedToNormal', inspectionType: 'normal', lots: recentLots };
   }
-  const rejectedLots = run.filter(isRejected);
-  if (rejectedLots.length >= 5) {
-    return { rule: 'discontinue', inspectionType: 'tightened', lots: rejectedLots.slice(0, 5) };
+  const rejectedLots = run.filter(isRejected).slice(0, DISCONTINUING_REJECTION_COUNT);
+  if (rejectedLots.length === DISCONTINUING_REJECTION_COUNT) {
+    return { rule: 'discontinue', inspectionType: 'tightened', lots: rejectedLots };
   }
-  return { rule: 'stayTightened', inspectionType: 'tightened', lots: run.slice(0, 5) };
+  return { rule: 'stayTightened', inspectionType: 'tightened', lots: recentLots };
 }
 
 function getReducedAdvice([lastLot]: SeriesLot[]): SwitchingAdvice | null {

@@ -29,7 +29,7 @@ export const settingsSchema = v.object({
   /** The last confirmed backup that held every inspection. */
   lastBackupAt: v.nullable(timestampSchema),
   /** The last confirmed backup of a date range or of one inspection. */
-  lastPartialBackupAt: v.optional(v.nullable(timestampSchema), null),
+  lastPartialBackupAt: v.nullable(timestampSchema),
   backupReminderDismissedAt: v.nullable(timestampSchema),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;

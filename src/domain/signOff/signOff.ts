@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { relativePointSchema, timestampSchema } from '../schemaFields';
+import { relativePointSchema } from '../geometry';
+import { timestampSchema } from '../schemaFields';
 
 /** The SVG view box of a signature, on screen and in the report. */
 export const SIGNATURE_SIZE = { width: 600, height: 300 };

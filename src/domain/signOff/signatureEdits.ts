@@ -1,4 +1,4 @@
-import type { RelativePoint } from '../schemaFields';
+import { normalizePoint, type RelativePoint } from '../geometry';
 import { SIGNATURE_SIZE, type Signature } from './signOff';
 
 /** About 45 kB of JSON, and ten times a long signature. */
@@ -7,12 +7,8 @@ const MAX_POINT_COUNT = 2000;
 /** In `SIGNATURE_SIZE` coordinates: about the width of the stroke. */
 const MIN_POINT_DISTANCE = 4;
 
-/** Three decimals are finer than one `SIGNATURE_SIZE` unit. */
-function normalizePoint({ x, y }: RelativePoint): RelativePoint {
-  const normalizeFraction = (fraction: number): number =>
-    Math.round(Math.min(1, Math.max(0, fraction)) * 1000) / 1000;
-  return { x: normalizeFraction(x), y: normalizeFraction(y) };
-}
+/** Finer than one `SIGNATURE_SIZE` unit. */
+const COORDINATE_STEP_COUNT = 1000;
 
 function getDistance(start: RelativePoint, end: RelativePoint): number {
   const { width, height } = SIGNATURE_SIZE;
@@ -25,14 +21,16 @@ export function isSignatureFull(signature: Signature): boolean {
 
 /** `point` may lie outside the pad, and is clamped to it. */
 export function startStroke(signature: Signature, point: RelativePoint): Signature {
-  return isSignatureFull(signature) ? signature : [...signature, [normalizePoint(point)]];
+  return isSignatureFull(signature)
+    ? signature
+    : [...signature, [normalizePoint(point, COORDINATE_STEP_COUNT)]];
 }
 
 /** Returns `signature` itself if `point` is too close to the last point to show. */
 export function extendStroke(signature: Signature, point: RelativePoint): Signature {
   const stroke = signature.at(-1) ?? [];
   const lastPoint = stroke.at(-1);
-  const nextPoint = normalizePoint(point);
+  const nextPoint = normalizePoint(point, COORDINATE_STEP_COUNT);
   if (!lastPoint || getDistance(lastPoint, nextPoint) < MIN_POINT_DISTANCE) return signature;
   return isSignatureFull(signature)
     ? signature

@@ -40,9 +40,7 @@ const ASCII_EQUIVALENTS = new Map<string, string>([
  */
 export function normalizeDigits(text: string): string {
   const visibleText = text.replace(/\p{Cf}/gu, '').replace(/\s/g, ' ');
-  return Array.from(visibleText, (character) => ASCII_EQUIVALENTS.get(character) ?? character).join(
-    '',
-  );
+  return visibleText.replace(/./g, (character) => ASCII_EQUIVALENTS.get(character) ?? character);
 }
 
 const UNGROUPED_PATTERN = /^\d+$/;

@@ -4,7 +4,7 @@ import { PAGE_MARGIN, PAGE_SIZES } from '../pageFormat';
 import type { ReportContent } from '../reportContent';
 import { getIdentificationFields, isLongTitle } from './identification';
 import { getPlanNotes } from './planTable';
-import { getPanels } from './verdictPanels';
+import { getVerdictPanels } from './verdictPanels';
 
 /**
  * - 'singlePage': everything fits on page 1.
@@ -47,7 +47,7 @@ function estimateIdentificationHeight(content: ReportContent): number {
 }
 
 function estimateVerdictHeight({ inspection }: ReportContent, verdict: Verdict): number {
-  const panels = getPanels(inspection, verdict);
+  const panels = getVerdictPanels(inspection, verdict);
   const detailHeights = panels.map(({ detail }) => estimateTextHeight(detail, 92 / panels.length));
   const warningsHeight = sumHeights(verdict.warnings, (text) => estimateTextHeight(text) + 12);
   return 98 + Math.max(...detailHeights) + warningsHeight;

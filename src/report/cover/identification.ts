@@ -1,5 +1,7 @@
+import { HOLD_LABEL } from '../../domain/checks/checkSummary';
 import { formatQuantities } from '../../domain/checks/checkText';
 import type { EarlierInspection } from '../../domain/inspection/inspection';
+import { VERDICT_LABELS } from '../../domain/inspection/verdict';
 import { formatDate } from '../../domain/text/dates';
 import { html, type Html } from '../html/html';
 import { renderPhotoFrame } from '../html/photoFrame';
@@ -14,7 +16,7 @@ export interface IdentificationField {
 
 function formatEarlierInspection(earlierInspection: EarlierInspection): string {
   const { reportNumber, inspectionDate, outcome } = earlierInspection;
-  const outcomeLabel = outcome === 'reject' ? 'Reject' : 'Hold for buyer';
+  const outcomeLabel = outcome === 'reject' ? VERDICT_LABELS.reject : HOLD_LABEL;
   return `${reportNumber}, ${formatDate(inspectionDate)} (${outcomeLabel})`;
 }
 

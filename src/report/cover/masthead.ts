@@ -1,7 +1,8 @@
 import { getReplacedRevisions } from '../../domain/inspection/reportExport';
 import { VERDICT_LABELS } from '../../domain/inspection/verdict';
+import type { Logo } from '../../domain/settings/settings';
 import { html, type Html } from '../html/html';
-import type { ReportContent, ReportSettings } from '../reportContent';
+import type { ReportContent } from '../reportContent';
 
 const MAX_LOGO_SIZE = { width: 130, height: 40 };
 
@@ -13,7 +14,7 @@ const LOTMARK_LOGO = html`<svg width="30" height="30" viewBox="0 0 30 30">
   <path class="strokes" d="M16.5 10l2.8 2.8L24.5 7" stroke="#ffffff" stroke-width="2.6" />
 </svg>`;
 
-function renderLogo(logo: ReportSettings['logo']): Html {
+function renderLogo(logo: Logo | null): Html {
   if (!logo) return LOTMARK_LOGO;
   const scale = Math.min(MAX_LOGO_SIZE.width / logo.width, MAX_LOGO_SIZE.height / logo.height);
   const [width, height] = [Math.ceil(logo.width * scale), Math.ceil(logo.height * scale)];

@@ -1,4 +1,9 @@
-import { formatFailedChecks, getCheckSummary, isOnHold } from '../../domain/checks/checkSummary';
+import {
+  formatFailedChecks,
+  getCheckSummary,
+  HOLD_LABEL,
+  isOnHold,
+} from '../../domain/checks/checkSummary';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { VERDICT_LABELS, type Verdict } from '../../domain/inspection/verdict';
 import { html, type Html } from '../html/html';
@@ -55,12 +60,12 @@ function getChecksPanel({ checks }: Inspection, { outcome }: Verdict): Panel | n
   return {
     ...panel,
     tone: 'warning',
-    headline: isOnHold(outcome, checks) ? 'Hold for buyer' : `${failedNames.length} failed`,
+    headline: isOnHold(outcome, checks) ? HOLD_LABEL : `${failedNames.length} failed`,
     detail: `${formatFailures(failedNames)} ${passedCount} passed, ${otherCounts}.`,
   };
 }
 
-export function getPanels(inspection: Inspection, verdict: Verdict): Panel[] {
+export function getVerdictPanels(inspection: Inspection, verdict: Verdict): Panel[] {
   return [getVerdictPanel(inspection, verdict), getChecksPanel(inspection, verdict)].filter(
     (panel) => panel !== null,
   );
@@ -75,6 +80,6 @@ function renderPanel({ tone, label, headline, isFinalVerdict, detail }: Panel): 
 }
 
 export function renderVerdictPanels(inspection: Inspection, verdict: Verdict): Html {
-  return html`<div class="panels">${getPanels(inspection, verdict).map(renderPanel)}</div>
+  return html`<div class="panels">${getVerdictPanels(inspection, verdict).map(renderPanel)}</div>
     ${verdict.warnings.map((warning) => html`<p class="alert warning">${warning}</p>`)}`;
 }

@@ -6,7 +6,7 @@ import { html, type Html } from '../html/html';
 
 const CARTONS_PER_ROW = 12;
 
-/** Says "opened" only of the cartons that the inspector ticked off. */
+/** Counts as opened only the cartons with `isOpened` set. */
 export function formatCartonSummary({ cartonCount, cartons }: CartonSample): string {
   const openedCount = cartons.filter(({ isOpened }) => isOpened).length;
   const share = `${formatNumber(cartons.length)} of ${formatCount(cartonCount, 'carton')}`;

@@ -1,5 +1,5 @@
 import { isCountingDefects } from '../../domain/inspection/classPlans';
-import { SEVERITY_LABELS } from '../../domain/inspection/severity';
+import { formatSeverity } from '../../domain/inspection/severity';
 import { formatCount } from '../../domain/text/numbers';
 import { renderParagraphs } from '../html/blocks';
 import { html, type Html } from '../html/html';
@@ -16,15 +16,13 @@ function renderHeading(defect: NumberedDefect): Html {
   const unit = classResult && isCountingDefects(classResult.aql) ? 'defect' : 'unit';
   return html`<h3>
     <span>${number}. <bdi>${description}</bdi></span>
-    <span class="${severity ?? 'warning'}"
-      >${severity ? SEVERITY_LABELS[severity] : 'Unclassified'}</span
-    >
+    <span class="${severity ?? 'warning'}">${formatSeverity(severity)}</span>
     <span>${formatCount(quantity, unit)}</span>
     ${classResult?.state === 'notInspected' && html`<span class="neutral">Not counted</span>`}
   </h3>`;
 }
 
-/** Returns no blocks if no defect has a note or a photo: the cover's table then says it all. */
+/** Returns no blocks without a note or a photo: they would only repeat the cover's table. */
 export function renderDefectDetails(
   defects: readonly NumberedDefect[],
   photoLimit: number,

@@ -1,9 +1,14 @@
-import { getSignaturePath, SIGNATURE_SIZE, type SignOff } from '../../domain/signOff/signOff';
+import {
+  getSignaturePath,
+  SIGNATURE_SIZE,
+  type Signer,
+  type SignOff,
+} from '../../domain/signOff/signOff';
 import { formatTimestamp } from '../../domain/text/dates';
 import { attachHeading, renderNote, renderParagraphs } from '../html/blocks';
 import { html, type Html } from '../html/html';
 
-function renderSigner(role: string, { name, signature }: SignOff['inspector']): Html {
+function renderSigner(role: string, { name, signature }: Signer): Html {
   const viewBox = `0 0 ${SIGNATURE_SIZE.width} ${SIGNATURE_SIZE.height}`;
   return html`<div class="signer">
     ${

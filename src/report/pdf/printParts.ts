@@ -1,4 +1,4 @@
-import type { Size } from '../../domain/photo/annotation';
+import type { Size } from '../../domain/geometry';
 import type { Services } from '../../services/types';
 import { StorageFullError } from '../../storage/diskSpace';
 import { throwIfAborted } from '../../storage/jobMonitor';

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { HEADER_MAX_FONT_SCALE } from '../../components/HeaderBar';
 import { Icon } from '../../components/Icon';
 import { VERDICT_APPEARANCES } from '../../components/VerdictBadge';
-import { isOnHold } from '../../domain/checks/checkSummary';
+import { HOLD_LABEL, isOnHold } from '../../domain/checks/checkSummary';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { getVerdict, VERDICT_LABELS } from '../../domain/inspection/verdict';
 import { spacing, useTheme } from '../../theme';
@@ -23,7 +23,7 @@ export function VerdictStrip({ inspection }: { inspection: Inspection }): ReactE
         {VERDICT_LABELS[outcome]}
       </AppText>
       <AppText variant="caption" {...textProps} style={styles.reason}>
-        {isOnHold(outcome, inspection.checks) ? 'Hold for buyer' : reason}
+        {isOnHold(outcome, inspection.checks) ? HOLD_LABEL : reason}
       </AppText>
     </View>
   );

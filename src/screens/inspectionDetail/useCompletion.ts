@@ -1,4 +1,9 @@
-import { formatFailedChecks, getCheckSummary, isOnHold } from '../../domain/checks/checkSummary';
+import {
+  formatFailedChecks,
+  getCheckSummary,
+  HOLD_LABEL,
+  isOnHold,
+} from '../../domain/checks/checkSummary';
 import {
   findCompletionBlocker,
   FORM_NAMES,
@@ -29,7 +34,7 @@ function getCompletionMessage(inspection: Inspection, verdict: Verdict): string 
       : `${verdict.reason}.`,
     ...verdict.warnings,
     isOnHold(verdict.outcome, inspection.checks) &&
-      `${formatFailedChecks(failedNames)} The report will also say “Hold for buyer”.`,
+      `${formatFailedChecks(failedNames)} The report will also say “${HOLD_LABEL}”.`,
     'The inspection becomes read-only until you reopen it.',
   ];
   return paragraphs.filter(Boolean).join('\n\n');

@@ -5,7 +5,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { RecoveredFormNotice } from '../../components/RecoveredFormNotice';
 import type { InspectionHeader } from '../../domain/inspection/inspection';
 import {
-  validInspectionFormSchema,
+  inspectionFieldsSchema,
   type InspectionForm,
 } from '../../domain/inspection/inspectionForm';
 import { getVerdict, VERDICT_LABELS } from '../../domain/inspection/verdict';
@@ -35,7 +35,7 @@ export function InspectionEditorScreen({
   const session = useEditorSession('inspection');
   const { inspectionId } = session;
   const { origin, earlierInspection } = session.form;
-  const form = useEditorForm(session, validInspectionFormSchema);
+  const form = useEditorForm(session, inspectionFieldsSchema);
   const { cancel, finishSave } = useEditorExit(session);
   const actions = useActions();
   const inspection = useInspection(inspectionId);

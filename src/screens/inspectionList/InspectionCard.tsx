@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Touchable } from '../../components/Touchable';
 import { VerdictBadge } from '../../components/VerdictBadge';
-import { isOnHold } from '../../domain/checks/checkSummary';
+import { HOLD_LABEL, isOnHold } from '../../domain/checks/checkSummary';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { getVerdict, VERDICT_LABELS } from '../../domain/inspection/verdict';
 import { formatDate } from '../../domain/text/dates';
@@ -17,7 +17,6 @@ import { useServices } from '../../providers/ServicesProvider';
 import { spacing } from '../../theme';
 import { CountCells } from './CountCells';
 
-const HOLD_LABEL = 'Hold for buyer';
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Delete' }];
 
 interface InspectionCardProps {

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CardHeader } from '../../components/CardHeader';
 import { Overlay } from '../../components/Overlay';
-import type { RelativePoint } from '../../domain/schemaFields';
+import type { RelativePoint } from '../../domain/geometry';
 import { extendStroke, isSignatureFull, startStroke } from '../../domain/signOff/signatureEdits';
 import { SIGNATURE_SIZE, type Signature } from '../../domain/signOff/signOff';
 import { durations, radius, shadows, spacing, useTheme } from '../../theme';

@@ -41,7 +41,10 @@ const UNSAFE_NAME_PATTERN = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i;
 
 function validateEntry(name: string, byteCount: number): void {
   if (UNSAFE_NAME_PATTERN.test(name)) {
-    throw new InvalidArchiveError('unsafeName', `Entry leaves the archive: name=${name}`);
+    throw new InvalidArchiveError(
+      'unsafeName',
+      `Entry name is absolute or contains '..': name=${name}`,
+    );
   }
   const maxByteCount = getMaxEntryByteCount(name);
   if (maxByteCount === null) {
@@ -93,7 +96,7 @@ export async function openBackupReader(options: ReaderOptions): Promise<BackupRe
     if (name !== expectedName || type !== 'file') {
       throw new InvalidArchiveError(
         'damaged',
-        `Expected file ${expectedName}, got ${type} ${name}`,
+        `Expected file ${expectedName}, received ${type} ${name}`,
       );
     }
     await entry.extract(targetUri);
@@ -121,7 +124,7 @@ export async function openBackupReader(options: ReaderOptions): Promise<BackupRe
         throw new InvalidArchiveError('damaged', `Checksum mismatch: name=${MANIFEST_NAME}`);
       }
       const manifest = parseManifest(text);
-      // Spares the user the wait for the end of a large file that is known to be cut short.
+      // Refuses a truncated archive without reading it to its end.
       if (archiveByteCount < getArchiveByteCount(getListedEntries(manifest))) {
         throw new InvalidArchiveError('truncated', `archiveByteCount=${archiveByteCount}`);
       }

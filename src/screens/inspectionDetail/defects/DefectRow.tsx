@@ -8,7 +8,7 @@ import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
 import { SeverityBadge } from '../../../components/SeverityBadge';
 import { Touchable } from '../../../components/Touchable';
 import type { Defect } from '../../../domain/defects/defect';
-import { SEVERITY_LABELS } from '../../../domain/inspection/severity';
+import { formatSeverity } from '../../../domain/inspection/severity';
 import { formatCount } from '../../../domain/text/numbers';
 import { radius, sizes, spacing, useTheme } from '../../../theme';
 
@@ -29,7 +29,7 @@ interface DefectRowProps {
 function getAccessibleName(defect: Defect, isCounted: boolean): string {
   return [
     defect.description,
-    defect.severity ? SEVERITY_LABELS[defect.severity] : 'Unclassified',
+    formatSeverity(defect.severity),
     `quantity ${defect.quantity}`,
     ...(defect.photos.length > 0 ? [formatCount(defect.photos.length, 'photo')] : []),
     ...(isCounted ? [] : ['Not counted']),
