@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../providers/ServicesProvider';
-import { radius, spacing, useTheme, type Tone } from '../theme';
+import { radius, spacing, useFontScale, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** Fits "Critical" and its tick at 100% text, so that a selection never changes the wrapping. */
+const MIN_BUTTON_WIDTH = 78;
 
 interface ChoiceButtonsProps<Value extends string> {
   /** The accessible name of the group. Wrap the control in a `Field` to draw a label. */
@@ -25,6 +28,7 @@ export function ChoiceButtons<Value extends string>({
 }: ChoiceButtonsProps<Value>): ReactElement {
   const { tones } = useTheme();
   const { haptics } = useServices();
+  const flexBasis = MIN_BUTTON_WIDTH * useFontScale();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -42,7 +46,7 @@ export function ChoiceButtons<Value extends string>({
             }}
             style={[
               styles.button,
-              { borderColor: color },
+              { flexBasis, borderColor: color },
               isSelected && { backgroundColor: color },
             ]}
           >
@@ -59,10 +63,8 @@ export function ChoiceButtons<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Equal widths while the labels fit; with large text a button grows and the row wraps.
   button: {
     flexGrow: 1,
-    minWidth: '30%',
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

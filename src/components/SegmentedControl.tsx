@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../providers/ServicesProvider';
-import { radius, shadows, sizes, spacing, useFontScale, useTheme } from '../theme';
+import { MAX_FONT_SCALE, radius, shadows, sizes, spacing, useFontScale, useTheme } from '../theme';
 import { AppText } from './AppText';
+import { HEADER_MAX_FONT_SCALE } from './HeaderBar';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -65,6 +66,7 @@ export function SegmentedControl<Value extends string>({
                 weight="semibold"
                 tone={isSelected ? 'primary' : 'secondary'}
                 isCentered
+                maxFontSizeMultiplier={isTabs ? HEADER_MAX_FONT_SCALE : MAX_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { isRefusal, REFUSAL_MESSAGES } from '../domain/inspection/refusal';
 import { formatCount } from '../domain/text/numbers';
 import { useAppState, useAppStore } from '../providers/AppStoreProvider';
 import { useDialog } from '../providers/DialogProvider';
@@ -9,6 +8,7 @@ import { useServices } from '../providers/ServicesProvider';
 import { findInspection } from '../store/appState';
 import type { EditorSaveResult } from '../store/editor/editorLifecycle';
 import { countNewPhotos, isEditorDirty, type EditorSession } from '../store/editor/editorSession';
+import { useFormExit } from './useFormExit';
 
 type SaveAction = () => Promise<EditorSaveResult>;
 
@@ -31,6 +31,7 @@ export function useEditorExit(session: EditorSession): EditorExit {
   const { state, actions } = useAppStore();
   const { haptics } = useServices();
   const dialog = useDialog();
+  const { goBack, handleSaveResult } = useFormExit();
   const editorId = session.id;
   const isDirty = useAppState(({ editor }) => editor?.id === editorId && isEditorDirty(editor));
 
@@ -65,10 +66,6 @@ export function useEditorExit(session: EditorSession): EditorExit {
     [navigation, state, actions, editorId],
   );
 
-  function goBack(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   async function saveWithConfirmation(saveAction: SaveAction): Promise<EditorSaveResult> {
     const result = await saveAction();
     if (result !== 'photoFailed') return result;
@@ -89,15 +86,10 @@ export function useEditorExit(session: EditorSession): EditorExit {
 
   return {
     cancel: goBack,
-    async finishSave(saveAction, leaveScreen = goBack) {
+    async finishSave(saveAction, leaveScreen) {
       const result = await saveWithConfirmation(saveAction);
-      if (isRefusal(result)) {
-        haptics.playEffect('warning');
-        await dialog.showMessage({ title: 'Not saved', message: REFUSAL_MESSAGES[result] });
-      } else if (result === 'saved' || result === 'unwritten') {
-        haptics.playEffect(result === 'saved' ? 'success' : 'warning');
-        leaveScreen();
-      }
+      if (result === 'ignored' || result === 'photoFailed') return;
+      await handleSaveResult(result, leaveScreen);
     },
   };
 }

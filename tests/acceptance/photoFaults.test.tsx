@@ -125,7 +125,7 @@ describe('with a missing photo file', () => {
   it('shows a placeholder that can be deleted', async () => {
     const app = await openMugsWithMissingPhoto();
     await app.press(CHIP_ROW);
-    expect(await screen.findByTestId('missing-photo')).toBeOnTheScreen();
+    expect(await screen.findByText('Missing')).toBeOnTheScreen();
 
     await deletePhoto(app, 1);
     await saveForm(app);

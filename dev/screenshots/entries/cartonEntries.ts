@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenshotEntry } from '../screenshotEntry';
-import { fillFields, openSection, pressButton, scrollToTop } from '../steps';
+import { fillFields, openSection, pressButton } from '../steps';
 
 async function openCartonAction(page: Page, name: string): Promise<void> {
   await openSection(page, /^Checks/);
@@ -16,7 +16,6 @@ export const entries: ScreenshotEntry[] = [
     async steps(page) {
       await openCartonAction(page, 'Remove the cartons');
       await pressButton(page, 'Remove');
-      await scrollToTop(page, 'Cartons to open');
     },
   },
   {
@@ -51,7 +50,6 @@ export const entries: ScreenshotEntry[] = [
       await openCartonAction(page, 'Replace a carton');
       await fillFields(page, { 'Carton you cannot reach': '89', 'Carton to open instead': '90' });
       await pressButton(page, 'Replace');
-      await scrollToTop(page, 'Open 12 of 134 cartons');
     },
   },
   {
@@ -62,7 +60,6 @@ export const entries: ScreenshotEntry[] = [
       await pressButton(page, 'Edit header');
       await fillFields(page, { 'Lot size': '1300' });
       await pressButton(page, 'Save');
-      await scrollToTop(page, 'Open 12 of 134 cartons');
     },
   },
   {
@@ -70,7 +67,6 @@ export const entries: ScreenshotEntry[] = [
     scenario: 'large-numbers',
     async steps(page) {
       await openSection(page, /^Checks/, /^Steel washers/);
-      await scrollToTop(page, /^Open 317/);
     },
   },
 ];

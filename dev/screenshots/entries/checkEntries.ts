@@ -15,7 +15,6 @@ export const entries: ScreenshotEntry[] = [
     scenario: 'demo',
     async steps(page) {
       await openSection(page, /^Checks/);
-      await scrollToTop(page, 'Open 12 of 134 cartons');
     },
   },
   {
@@ -23,7 +22,6 @@ export const entries: ScreenshotEntry[] = [
     scenario: 'demo-completed',
     async steps(page) {
       await openSection(page, /^Checks/);
-      await scrollToTop(page, /12 of 134 cartons/);
     },
   },
   {

@@ -1,5 +1,5 @@
 import type { ScreenshotEntry } from '../screenshotEntry';
-import { getButton, getField, openSection, pressButton, scrollToTop } from '../steps';
+import { getButton, getField, openSection, pressButton } from '../steps';
 
 export const entries: ScreenshotEntry[] = [
   {
@@ -10,7 +10,6 @@ export const entries: ScreenshotEntry[] = [
       await getButton(page, /^Photo 3/)
         .locator('img')
         .waitFor({ state: 'attached' });
-      await scrollToTop(page, 'General photos');
     },
   },
   {
@@ -18,7 +17,6 @@ export const entries: ScreenshotEntry[] = [
     scenario: 'large-numbers',
     async steps(page) {
       await openSection(page, /^Photos/, /^Steel washers/);
-      await scrollToTop(page, 'General photos');
     },
   },
   {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { Size } from '../../domain/geometry';
@@ -8,6 +8,7 @@ import type { Photo } from '../../domain/photo/photo';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
 import { AnnotationOverlay } from './AnnotationOverlay';
 import { PhotoImage } from './PhotoImage';
 import { getPhotoLabel } from './photoLabel';
@@ -48,7 +49,6 @@ export function PhotoPage({
   pagePosition,
   preview,
 }: PhotoPageProps): ReactElement {
-  const { colors } = useTheme();
   const uri = usePhotoUri(photo.filePath, 'full');
   const annotations = isCurrent && preview ? [...photo.annotations, preview] : photo.annotations;
 
@@ -63,11 +63,7 @@ export function PhotoPage({
   return (
     <Animated.View aria-hidden={!isCurrent} style={[styles.page, pageStyle]}>
       {uri === undefined ? (
-        <ActivityIndicator
-          accessible
-          accessibilityLabel="Loading photo"
-          color={colors.textSecondary}
-        />
+        <Spinner label="Loading photo" tone="secondary" />
       ) : (
         <Animated.View
           accessible

@@ -46,7 +46,7 @@ describe('PhotoThumbnail', () => {
   it('shows a placeholder when the file is missing', async () => {
     await renderThumbnail(buildPhoto());
 
-    expect(screen.getByTestId('missing-photo')).toBeOnTheScreen();
+    expect(screen.getByText('Missing')).toBeOnTheScreen();
   });
 
   it('shows a placeholder when the file cannot be decoded', async () => {
@@ -54,6 +54,6 @@ describe('PhotoThumbnail', () => {
 
     fireEvent(screen.getByTestId('photo-image'), 'error');
 
-    expect(screen.getByTestId('missing-photo')).toBeOnTheScreen();
+    expect(screen.getByText('Missing')).toBeOnTheScreen();
   });
 });

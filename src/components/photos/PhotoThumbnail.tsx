@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Photo } from '../../domain/photo/photo';
 import { radius, useTheme } from '../../theme';
+import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { AnnotationOverlay } from './AnnotationOverlay';
 import { PhotoImage } from './PhotoImage';
@@ -22,11 +23,11 @@ function Rendition({ photo }: { photo: Photo }): ReactElement {
   const { tones } = useTheme();
   if (uri === undefined) return <View testID="loading-photo" />;
   const placeholder = (
-    <View
-      testID="missing-photo"
-      style={[StyleSheet.absoluteFill, styles.frame, { backgroundColor: tones.warning.tint }]}
-    >
-      <Icon name="alert-circle-outline" size={24} tone="warning" />
+    <View style={[StyleSheet.absoluteFill, styles.frame, { backgroundColor: tones.warning.tint }]}>
+      <Icon name="alert-circle-outline" size={20} tone="warning" />
+      <AppText variant="label" tone="warning" maxFontSizeMultiplier={1} style={styles.missingLabel}>
+        Missing
+      </AppText>
     </View>
   );
   return (
@@ -60,4 +61,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.input,
   },
+  missingLabel: { fontSize: 12 },
 });

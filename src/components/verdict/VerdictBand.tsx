@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { VERDICT_LABELS, type Verdict } from '../../domain/inspection/verdict';
-import { durations, MAX_FONT_SCALE, spacing, typography, useTheme } from '../../theme';
+import { durations, spacing, typography, useFontScale, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { VERDICT_APPEARANCES } from '../VerdictBadge';
@@ -21,7 +21,7 @@ export function VerdictBand({ verdict, suffix }: VerdictBandProps): ReactElement
   const { outcome, reason } = verdict;
   const { tone, icon } = VERDICT_APPEARANCES[outcome];
   const { tones } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Animated.View
       key={outcome}
@@ -31,7 +31,7 @@ export function VerdictBand({ verdict, suffix }: VerdictBandProps): ReactElement
       style={[styles.band, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon} size={28} tone={tone} />
-      <View style={[styles.text, { minHeight: TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }]}>
+      <View style={[styles.text, { minHeight: TEXT_HEIGHT * fontScale }]}>
         <AppText variant="heading" weight="bold" tone={tone}>
           {VERDICT_LABELS[outcome]}
         </AppText>

@@ -1,3 +1,4 @@
+import type { Defect } from '../defects/defect';
 import { isDefectsPerHundredUnits, type Aql } from '../sampling/parameters';
 import {
   getCodeLetter,
@@ -24,6 +25,11 @@ export const AQL_FIELD_NAMES = {
 
 export function hasInspectedClass(aqls: ClassAqls): boolean {
   return SEVERITIES.some((severity) => aqls[AQL_FIELD_NAMES[severity]] !== 'none');
+}
+
+/** False only if the defect's class is not inspected. */
+export function isDefectCounted(aqls: ClassAqls, { severity }: Pick<Defect, 'severity'>): boolean {
+  return severity === null || aqls[AQL_FIELD_NAMES[severity]] !== 'none';
 }
 
 export function isTableAql(aql: ClassAql): aql is Aql {

@@ -15,9 +15,9 @@ import {
 import { createCartonCountSchema } from '../../domain/cartons/cartonForms';
 import { formatCartonSelection, formatUnitInstruction } from '../../domain/cartons/cartonUnits';
 import type { Inspection } from '../../domain/inspection/inspection';
+import { useFormExit } from '../../hooks/useFormExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useActions, useInspection } from '../../providers/AppStoreProvider';
-import { useCartonSave } from './useCartonSave';
 
 function DrawPreview({ cartonCount, lot }: { cartonCount: number; lot: LotSample }): ReactElement {
   const drawnCount = getRequiredCartonCount(cartonCount, lot);
@@ -33,7 +33,7 @@ function DrawPreview({ cartonCount, lot }: { cartonCount: number; lot: LotSample
 
 function CartonCountForm({ inspection }: { inspection: Inspection }): ReactElement {
   const { drawCartons } = useActions();
-  const { goBack, finishSave } = useCartonSave();
+  const { goBack, handleSaveResult } = useFormExit();
   // Fixed at opening, so that the form does not change while it slides away after Save.
   const [storedCount] = useState(inspection.cartonSample?.cartonCount);
   const schema = createCartonCountSchema(inspection.lotSize);
@@ -49,8 +49,8 @@ function CartonCountForm({ inspection }: { inspection: Inspection }): ReactEleme
       title="Cartons"
       saveLabel={isUnchanged ? 'Keep these cartons' : 'Draw at random'}
       onCancel={goBack}
-      onSave={handleSubmit(({ cartonCount }) =>
-        finishSave(drawCartons(inspection.id, cartonCount)),
+      onSave={handleSubmit(async ({ cartonCount }) =>
+        handleSaveResult(await drawCartons(inspection.id, cartonCount)),
       )}
     >
       <Card>

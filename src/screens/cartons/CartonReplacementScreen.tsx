@@ -5,11 +5,12 @@ import { useForm } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
+import { getNextKeyProps } from '../../components/nextKeyProps';
 import { createCartonReplacementSchema } from '../../domain/cartons/cartonForms';
 import type { CartonSample } from '../../domain/cartons/cartonSample';
+import { useFormExit } from '../../hooks/useFormExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useActions, useInspection } from '../../providers/AppStoreProvider';
-import { useCartonSave } from './useCartonSave';
 
 interface CartonReplacementFormProps {
   inspectionId: string;
@@ -23,7 +24,7 @@ function CartonReplacementForm({
   cartonNumber,
 }: CartonReplacementFormProps): ReactElement {
   const { replaceCarton } = useActions();
-  const { goBack, finishSave } = useCartonSave();
+  const { goBack, handleSaveResult } = useFormExit();
   // Fixed at opening: against the changed sample, a second tap on Save would show errors.
   const [schema] = useState(() => createCartonReplacementSchema(sample));
   const { control, handleSubmit, setFocus } = useForm({
@@ -36,8 +37,8 @@ function CartonReplacementForm({
       title="Replace a carton"
       saveLabel="Replace"
       onCancel={goBack}
-      onSave={handleSubmit(({ oldNumber, newNumber }) =>
-        finishSave(replaceCarton(inspectionId, oldNumber, newNumber)),
+      onSave={handleSubmit(async ({ oldNumber, newNumber }) =>
+        handleSaveResult(await replaceCarton(inspectionId, oldNumber, newNumber)),
       )}
     >
       <Card>
@@ -47,9 +48,7 @@ function CartonReplacementForm({
           label="Carton you cannot reach"
           keyboardType="number-pad"
           autoFocus={cartonNumber === undefined}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('newNumber')}
+          {...getNextKeyProps(() => setFocus('newNumber'))}
         />
         <FormTextField
           control={control}

@@ -6,42 +6,34 @@ import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { RecoveredFormNotice } from '../../components/RecoveredFormNotice';
-import { isQuantityCheck, isStandardCheck } from '../../domain/checks/check';
+import { isQuantityCheck, isStandardCheck, type Check } from '../../domain/checks/check';
 import { findCheck } from '../../domain/checks/checkEdits';
 import { checkFieldsSchema } from '../../domain/checks/checkForm';
 import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../domain/inspection/limits';
-import { formatCount } from '../../domain/text/numbers';
+import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useEditorSession } from '../../hooks/useEditorSession';
 import { useActions, useInspection } from '../../providers/AppStoreProvider';
-import { useDialog } from '../../providers/DialogProvider';
 import { MeasurementCard } from './MeasurementCard';
 import { QuantityFields } from './QuantityFields';
 import { ResultField } from './ResultField';
 
 export function CheckForm(): ReactElement {
   const { saveCheckEditor, deleteEditedCheck } = useActions();
-  const { confirm } = useDialog();
   const session = useEditorSession('check');
-  const { control, handleSubmit } = useEditorForm(session, checkFieldsSchema);
+  const { control, handleSubmit, setFocus } = useEditorForm(session, checkFieldsSchema);
   const { cancel, finishSave } = useEditorExit(session);
+  const confirmDelete = useDeleteConfirmation(session);
   const { checkId, values } = session.form;
   const inspection = useInspection(session.inspectionId);
   // Fixed at opening, so that the form does not change while it slides away after Save.
-  const [isSaved] = useState(() => Boolean(inspection && findCheck(inspection, checkId)));
+  const [savedCheck] = useState(() => inspection && findCheck(inspection, checkId));
   const isStandard = isStandardCheck(checkId);
-  const customTitle = isSaved ? 'Edit check' : 'Add check';
+  const customTitle = savedCheck ? 'Edit check' : 'Add check';
 
-  async function deleteCheck(): Promise<void> {
-    const photoCount = session.photos.length;
-    const isConfirmed = await confirm({
-      title: `Delete this check${photoCount > 0 ? ` and its ${formatCount(photoCount, 'photo')}` : ''}?`,
-      message: 'This cannot be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) await finishSave(() => deleteEditedCheck());
+  async function deleteCheck({ photos }: Check): Promise<void> {
+    if (await confirmDelete(photos)) await finishSave(() => deleteEditedCheck());
   }
 
   return (
@@ -61,27 +53,25 @@ export function CheckForm(): ReactElement {
             characterLimit={MAX_SHORT_TEXT_LENGTH}
           />
         )}
-        {isQuantityCheck(checkId) && <QuantityFields control={control} />}
+        {isQuantityCheck(checkId) && <QuantityFields control={control} setFocus={setFocus} />}
         <ResultField control={control} />
         <FormTextField
           control={control}
           name="note"
-          label="Note"
+          label="Notes"
           placeholder="What did you find?"
           characterLimit={MAX_LONG_TEXT_LENGTH}
           multiline
         />
       </Card>
-      <Card>
-        <PhotoStrip session={session} />
-      </Card>
-      <MeasurementCard control={control} />
-      {isSaved && !isStandard && (
+      <PhotoStrip session={session} />
+      <MeasurementCard control={control} setFocus={setFocus} />
+      {savedCheck && !isStandard && (
         <Button
           label="Delete check"
           icon="trash-outline"
           variant="destructive"
-          onPress={() => void deleteCheck()}
+          onPress={() => void deleteCheck(savedCheck)}
         />
       )}
     </FormScreen>

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { FormTextField } from '../../components/FormTextField';
+import { getNextKeyProps } from '../../components/nextKeyProps';
 import { Notice } from '../../components/Notice';
 import { formatToleranceRange } from '../../domain/checks/measurement';
 import {
@@ -12,11 +13,11 @@ import {
   getTypedToleranceBand,
 } from '../../domain/checks/measurementForm';
 import { formatCount } from '../../domain/text/numbers';
-import { DECIMAL_KEYBOARD_TYPE, type CheckFormControl } from './checkFormControl';
+import { DECIMAL_KEYBOARD_TYPE, type CheckFieldGroupProps } from './checkFormControl';
 import { FieldRow } from './FieldRow';
 import { ReadingFields } from './ReadingFields';
 
-export function MeasurementCard({ control }: { control: CheckFormControl }): ReactElement {
+export function MeasurementCard({ control, setFocus }: CheckFieldGroupProps): ReactElement {
   const { field: hasMeasurement } = useController({ control, name: 'hasMeasurement' });
   const measurement = useWatch({ control, name: 'measurement' });
   if (!hasMeasurement.value) {
@@ -42,7 +43,12 @@ export function MeasurementCard({ control }: { control: CheckFormControl }): Rea
     <Card>
       <CardHeader title="Measurement" action={removeAction} />
       <FieldRow>
-        <FormTextField {...decimalProps} name="measurement.nominal" label="Nominal value" />
+        <FormTextField
+          {...decimalProps}
+          name="measurement.nominal"
+          label="Nominal value"
+          {...getNextKeyProps(() => setFocus('measurement.unit'))}
+        />
         <FormTextField
           control={control}
           name="measurement.unit"
@@ -50,6 +56,7 @@ export function MeasurementCard({ control }: { control: CheckFormControl }): Rea
           placeholder="mm, g, ml"
           autoCapitalize="none"
           autoCorrect={false}
+          {...getNextKeyProps(() => setFocus('measurement.lowerTolerance'))}
         />
       </FieldRow>
       <FieldRow>
@@ -57,11 +64,13 @@ export function MeasurementCard({ control }: { control: CheckFormControl }): Rea
           {...decimalProps}
           name="measurement.lowerTolerance"
           label="Tolerance below"
+          {...getNextKeyProps(() => setFocus('measurement.upperTolerance'))}
         />
         <FormTextField
           {...decimalProps}
           name="measurement.upperTolerance"
           label="Tolerance above"
+          {...getNextKeyProps(() => setFocus('measurement.readings'))}
         />
       </FieldRow>
       <Notice

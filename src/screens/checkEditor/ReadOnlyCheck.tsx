@@ -6,10 +6,8 @@ import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { CheckResultBadge } from '../../components/CheckResultBadge';
 import { Field } from '../../components/Field';
-import { Notice } from '../../components/Notice';
-import { ReadOnlyPhotoStrip } from '../../components/photos/PhotoStrip';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { ReadOnlyScreen } from '../../components/ReadOnlyScreen';
 import type { Measurement } from '../../domain/checks/check';
 import { findCheck } from '../../domain/checks/checkEdits';
 import { formatQuantities } from '../../domain/checks/checkText';
@@ -18,7 +16,6 @@ import {
   formatToleranceRange,
   getReadingState,
 } from '../../domain/checks/measurement';
-import { REFUSAL_MESSAGES } from '../../domain/inspection/refusal';
 import { useInspection } from '../../providers/AppStoreProvider';
 import { radius, spacing, useTheme } from '../../theme';
 import { ReadingFlag } from './ReadingFlag';
@@ -62,7 +59,7 @@ export function ReadOnlyCheck({ inspectionId, checkId }: ReadOnlyCheckProps): Re
   if (!check) return null;
   const quantities = formatQuantities(check);
   return (
-    <ScrollScreen header={<ScreenHeader title="Check" subtitle={inspection.title} />}>
+    <ReadOnlyScreen title="Check" subtitle={inspection.title}>
       <Card>
         <View style={styles.heading}>
           <AppText role="heading" variant="title" style={styles.name}>
@@ -71,22 +68,27 @@ export function ReadOnlyCheck({ inspectionId, checkId }: ReadOnlyCheckProps): Re
           <CheckResultBadge result={check.result} />
         </View>
         {quantities !== '' && <AppText variant="input">{quantities}</AppText>}
-        {check.note !== '' && <AppText variant="input">{check.note}</AppText>}
+        {check.note !== '' && (
+          <Field label="Notes">
+            <AppText variant="input" selectable>
+              {check.note}
+            </AppText>
+          </Field>
+        )}
+        {check.photos.length > 0 && (
+          <Field label="Photos">
+            <PhotoGrid photos={check.photos} />
+          </Field>
+        )}
       </Card>
-      {check.photos.length > 0 && (
-        <Card>
-          <ReadOnlyPhotoStrip photos={check.photos} />
-        </Card>
-      )}
       {check.measurement && <MeasurementSummary measurement={check.measurement} />}
-      <Notice tone="neutral" icon="lock-closed-outline" message={REFUSAL_MESSAGES.readOnly} />
-    </ScrollScreen>
+    </ReadOnlyScreen>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  name: { flexGrow: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
   readings: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   reading: {
     flexDirection: 'row',

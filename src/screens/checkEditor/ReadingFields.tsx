@@ -46,6 +46,7 @@ export function ReadingFields({ control, band }: ReadingFieldsProps): ReactEleme
       <TextField
         ref={(input) => {
           inputs.current[index] = input;
+          if (index === 0) field.ref(input);
         }}
         label={`Reading ${index + 1}`}
         accessory={state && <ReadingFlag state={state} />}

@@ -32,9 +32,7 @@ export function DefectEditor(): ReactElement {
       onSave={handleSubmit(saveDefect)}
     >
       <RecoveredFormNotice session={session} />
-      <Card>
-        <PhotoStrip session={session} />
-      </Card>
+      <PhotoStrip session={session} />
       <Card>
         <SeverityField control={control} inspection={inspection} isSaved={!!savedDefect} />
         <DescriptionField control={control} inspection={inspection} index={descriptionIndex} />

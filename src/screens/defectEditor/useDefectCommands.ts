@@ -13,6 +13,7 @@ import {
   MAX_QUANTITY,
 } from '../../domain/inspection/limits';
 import { formatNumber } from '../../domain/text/numbers';
+import { formatOwnedPhotos, useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useActions } from '../../providers/AppStoreProvider';
 import { useDialog } from '../../providers/DialogProvider';
@@ -31,10 +32,6 @@ interface DefectCommands {
   deleteDefect: (savedDefect: Defect) => Promise<void>;
 }
 
-function formatPhotoCount(photoCount: number): string {
-  return photoCount === 1 ? 'photo' : `${photoCount} photos`;
-}
-
 function describeMerge(target: Defect, source: MergeSource): string {
   const { description, severity, quantity } = target;
   const existing = `“${description}” is already listed as ${severity ?? 'unclassified'}, quantity ${quantity}.`;
@@ -42,7 +39,7 @@ function describeMerge(target: Defect, source: MergeSource): string {
   if (limit) return `${existing} The two together would have ${MERGE_LIMIT_TEXTS[limit]}.`;
 
   const carriedParts = [
-    source.photoCount > 0 ? formatPhotoCount(source.photoCount) : '',
+    source.photoCount > 0 ? formatOwnedPhotos(source.photoCount) : '',
     source.notes !== '' ? 'notes' : '',
   ].filter((part) => part !== '');
   const carried = carriedParts.length > 0 ? ` and keeps your ${carriedParts.join(' and ')}` : '';
@@ -56,6 +53,7 @@ export function useDefectCommands(
   const actions = useActions();
   const dialog = useDialog();
   const { cancel, finishSave } = useEditorExit(session);
+  const confirmDelete = useDeleteConfirmation(session);
   const { form, photos, pendingImages } = session;
 
   async function saveDefect(fields: DefectFields): Promise<void> {
@@ -76,19 +74,8 @@ export function useDefectCommands(
   }
 
   async function deleteDefect(savedDefect: Defect): Promise<void> {
-    // Photos that the form has removed or added are deleted too.
-    const photoIds = new Set([...savedDefect.photos, ...photos].map(({ id }) => id));
-    const photoCount = photoIds.size + pendingImages.length;
-    const isConfirmed = await dialog.confirm({
-      title:
-        photoCount > 0
-          ? `Delete this defect and its ${formatPhotoCount(photoCount)}?`
-          : 'Delete this defect?',
-      message: 'This cannot be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) await finishSave(() => actions.deleteEditedDefect());
+    if (await confirmDelete(savedDefect.photos))
+      await finishSave(() => actions.deleteEditedDefect());
   }
 
   return { cancel, saveDefect, deleteDefect };

@@ -7,8 +7,8 @@ import type { Inspection } from '../../domain/inspection/inspection';
 import { useActions } from '../../providers/AppStoreProvider';
 import { CameraFirstButtons } from './CameraFirstButtons';
 import { AddCheckButton } from './checks/AddCheckButton';
-import type { DetailSection } from './detailSections';
 import { AddPhotosButtons } from './photos/AddPhotosButtons';
+import type { DetailSection } from './SectionTabs';
 import { useCompletion } from './useCompletion';
 
 function AddDefectButtons({ inspectionId }: { inspectionId: string }): ReactElement {

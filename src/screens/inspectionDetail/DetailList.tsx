@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Defect } from '../../domain/defects/defect';
-import { AQL_FIELD_NAMES } from '../../domain/inspection/classPlans';
+import { isDefectCounted } from '../../domain/inspection/classPlans';
 import type { Inspection } from '../../domain/inspection/inspection';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useActions } from '../../providers/AppStoreProvider';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { ChecksSection } from './checks/ChecksSection';
 import { DefectRow } from './defects/DefectRow';
 import { DefectsFooter } from './defects/DefectsFooter';
 import { useDefectIncrement } from './defects/useDefectIncrement';
-import { getSectionOptions, type DetailSection } from './detailSections';
+import { useNewDefect } from './defects/useNewDefect';
 import { PhotosSection } from './photos/PhotosSection';
+import { SectionTabs, type DetailSection } from './SectionTabs';
 import { InspectionSummary } from './summary/InspectionSummary';
+import { usePinnedHeader } from './usePinnedHeader';
 import { VerdictStrip } from './VerdictStrip';
-
-type DetailItem = 'summary' | 'tabs' | Defect;
-
-const STICKY_INDICES = [1];
-const FIRST_DEFECT_INDEX = 2;
 
 const SECTION_FOOTERS = { defects: DefectsFooter, checks: ChecksSection, photos: PhotosSection };
 
@@ -33,18 +30,14 @@ interface DetailListProps {
 }
 
 /** Unclassified defects come first. The order never depends on a quantity, which +1 changes. */
-function getItems({ defects }: Inspection, section: DetailSection): DetailItem[] {
-  if (section !== 'defects') return ['summary', 'tabs'];
+function sortDefects(defects: readonly Defect[]): Defect[] {
   return [
-    'summary',
-    'tabs',
     ...defects.filter(({ severity }) => severity === null),
     ...defects.filter(({ severity }) => severity !== null),
   ];
 }
 
-const getItemKey = (item: DetailItem): string => (typeof item === 'string' ? item : item.id);
-const getItemType = (item: DetailItem): string => (typeof item === 'string' ? item : 'defect');
+const getDefectId = ({ id }: Defect): string => id;
 
 export function DetailList({
   inspection,
@@ -52,12 +45,15 @@ export function DetailList({
   onSectionChange,
 }: DetailListProps): ReactElement {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { openDefectEditor } = useActions();
   const { openEditor } = useOpenEditor();
   const incrementDefect = useDefectIncrement();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlashListRef<Defect>>(null);
+  const header = usePinnedHeader();
+  const newDefect = useNewDefect(inspection.defects, listRef);
   const isDraft = inspection.status === 'draft';
-  const items = getItems(inspection, section);
+  const defects = section === 'defects' ? sortDefects(inspection.defects) : [];
   const SectionFooter = SECTION_FOOTERS[section];
 
   const openDefect = useCallback(
@@ -68,52 +64,65 @@ export function DetailList({
     [isDraft, openEditor, openDefectEditor, navigation],
   );
 
-  function renderItem({ item, index, target }: ListRenderItemInfo<DetailItem>): ReactElement {
-    if (item === 'summary') return <InspectionSummary inspection={inspection} />;
-    if (item === 'tabs') {
-      return (
-        <View style={{ backgroundColor: colors.background }}>
-          {target === 'StickyHeader' && <VerdictStrip inspection={inspection} />}
-          <View style={styles.tabs}>
-            <SegmentedControl
-              kind="tabs"
-              label="Sections"
-              options={getSectionOptions(inspection)}
-              value={section}
-              onChange={onSectionChange}
-            />
-          </View>
-        </View>
-      );
-    }
-    return (
+  function showSection(newSection: DetailSection): void {
+    onSectionChange(newSection);
+    const animated = !isMotionReduced && !header.areTabsPinned;
+    // The list cannot scroll that far until the new section is laid out.
+    requestAnimationFrame(() =>
+      listRef.current?.scrollToOffset({ offset: header.tabsOffset, animated }),
+    );
+  }
+
+  function renderDefect({ item, index }: ListRenderItemInfo<Defect>): ReactElement {
+    const row = (
       <DefectRow
         defect={item}
-        isCounted={item.severity === null || inspection[AQL_FIELD_NAMES[item.severity]] !== 'none'}
-        isFirst={index === FIRST_DEFECT_INDEX}
-        isLast={index === items.length - 1}
+        isCounted={isDefectCounted(inspection, item)}
+        isFirst={index === 0}
+        isLast={index === defects.length - 1}
         onOpen={openDefect}
         onIncrement={isDraft ? incrementDefect : undefined}
       />
     );
+    if (item.id !== newDefect.id) return row;
+    return <Animated.View style={newDefect.rowStyle}>{row}</Animated.View>;
   }
 
+  const tabs = (
+    <View onLayout={header.onTabsLayout}>
+      <SectionTabs inspection={inspection} section={section} onChange={showSection} />
+    </View>
+  );
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      stickyHeaderIndices={STICKY_INDICES}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      ListFooterComponent={<SectionFooter inspection={inspection} />}
-      ListFooterComponentStyle={styles.footer}
-    />
+    <>
+      <View style={styles.pinned}>
+        {header.isVerdictPinned && <VerdictStrip inspection={inspection} />}
+        {header.areTabsPinned && tabs}
+      </View>
+      <FlashList
+        ref={listRef}
+        data={defects}
+        renderItem={renderDefect}
+        keyExtractor={getDefectId}
+        onScroll={header.onScroll}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <>
+            <View onLayout={header.onSummaryLayout}>
+              <InspectionSummary inspection={inspection} />
+            </View>
+            {header.areTabsPinned ? <View style={{ height: header.tabsHeight }} /> : tabs}
+          </>
+        }
+        ListFooterComponent={<SectionFooter inspection={inspection} />}
+        ListFooterComponentStyle={styles.footer}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  pinned: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -9,7 +9,7 @@ import { useInspection } from '../../providers/AppStoreProvider';
 import { DetailActions } from './DetailActions';
 import { DetailHeader } from './DetailHeader';
 import { DetailList } from './DetailList';
-import type { DetailSection } from './detailSections';
+import type { DetailSection } from './SectionTabs';
 import { useVerdictFeedback } from './useVerdictFeedback';
 
 function InspectionDetail({ inspection }: { inspection: Inspection }): ReactElement {

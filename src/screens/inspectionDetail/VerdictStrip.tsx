@@ -10,20 +10,29 @@ import type { Inspection } from '../../domain/inspection/inspection';
 import { getVerdict, VERDICT_LABELS } from '../../domain/inspection/verdict';
 import { spacing, useTheme } from '../../theme';
 
-/** Keeps the verdict in view, on one line, once its card has scrolled away. */
+export const VERDICT_STRIP_HEIGHT = 32;
+
+const HOLD_APPEARANCE = { tone: 'warning', icon: 'hand-left-outline' } as const;
+
+/** Keeps the verdict in view once its card has scrolled away. A screen reader reads the card. */
 export function VerdictStrip({ inspection }: { inspection: Inspection }): ReactElement {
   const { tones } = useTheme();
   const { outcome, reason } = getVerdict(inspection);
-  const { tone, icon } = VERDICT_APPEARANCES[outcome];
+  const isHeld = isOnHold(outcome, inspection.checks);
+  const { tone, icon } = isHeld ? HOLD_APPEARANCE : VERDICT_APPEARANCES[outcome];
   const textProps = { tone, numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
   return (
-    <View accessible style={[styles.strip, { backgroundColor: tones[tone].tint }]}>
+    <View
+      aria-hidden
+      testID="verdict-strip"
+      style={[styles.strip, { backgroundColor: tones[tone].tint }]}
+    >
       <Icon name={icon} size={18} tone={tone} />
       <AppText variant="label" weight="bold" {...textProps}>
         {VERDICT_LABELS[outcome]}
       </AppText>
       <AppText variant="caption" {...textProps} style={styles.reason}>
-        {isOnHold(outcome, inspection.checks) ? HOLD_LABEL : reason}
+        {isHeld ? HOLD_LABEL : reason}
       </AppText>
     </View>
   );
@@ -31,11 +40,11 @@ export function VerdictStrip({ inspection }: { inspection: Inspection }): ReactE
 
 const styles = StyleSheet.create({
   strip: {
+    height: VERDICT_STRIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 6,
   },
   reason: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FormTextField } from '../../components/FormTextField';
+import { getNextKeyProps } from '../../components/nextKeyProps';
 import type { TextFieldProps } from '../../components/TextField';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/inspection/limits';
 import type { InspectionFormApi } from './formTypes';
@@ -31,11 +32,7 @@ export function ShortTextField({
       // Autocorrection rewrites company names and order numbers.
       autoCorrect={name === 'title'}
       characterLimit={MAX_SHORT_TEXT_LENGTH}
-      {...(nextName && {
-        returnKeyType: 'next',
-        submitBehavior: 'submit',
-        onSubmitEditing: () => setFocus(nextName),
-      })}
+      {...(nextName && getNextKeyProps(() => setFocus(nextName)))}
       {...fieldProps}
     />
   );

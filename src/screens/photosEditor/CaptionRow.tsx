@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { CoverBadge } from '../../components/photos/CoverBadge';
 import { getPhotoLabel } from '../../components/photos/photoLabel';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { TextField } from '../../components/TextField';
@@ -16,7 +16,7 @@ import { useActions } from '../../providers/AppStoreProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { sizes, spacing } from '../../theme';
 
-const THUMBNAIL_SIZE = sizes.control + sizes.touchTarget - spacing.sm;
+const THUMBNAIL_SIZE = 84;
 
 interface CaptionRowProps {
   photo: Photo;
@@ -57,7 +57,7 @@ export const CaptionRow = memo(function CaptionRow({
         />
         <View style={styles.footer}>
           {index === 0 ? (
-            <Badge label="Cover" tone="primary" icon="star" isSolid />
+            <CoverBadge />
           ) : (
             <Button
               label="Make cover"

@@ -1,21 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardGrid } from '../../components/CardGrid';
 import { CardHeader } from '../../components/CardHeader';
-import { Field } from '../../components/Field';
 import { FormScreen } from '../../components/FormScreen';
-import { PhotoProblemNotice } from '../../components/photos/PhotoProblemNotice';
-import { PhotoSourceTiles } from '../../components/photos/PhotoSourceTiles';
+import { PhotoCard } from '../../components/photos/PhotoCard';
+import { PhotoSourceTile } from '../../components/photos/PhotoSourceTile';
 import { PhotoViewer } from '../../components/photos/PhotoViewer';
 import { RecoveredFormNotice } from '../../components/RecoveredFormNotice';
-import { MAX_GENERAL_PHOTO_COUNT } from '../../domain/inspection/limits';
 import { getCaptionError } from '../../domain/photo/generalPhotos';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useEditorSession } from '../../hooks/useEditorSession';
 import { useActions, useInspection } from '../../providers/AppStoreProvider';
-import { spacing } from '../../theme';
 import { CaptionRow } from './CaptionRow';
 
 export function PhotosEditorScreen(): ReactElement {
@@ -26,8 +22,7 @@ export function PhotosEditorScreen(): ReactElement {
   const [savedIds] = useState(() => new Set(inspection?.generalPhotos.map(({ id }) => id)));
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
 
-  const { photos, pendingImages } = session;
-  const progress = pendingImages.length > 0 ? `Adding ${pendingImages.length}… ` : '';
+  const { photos } = session;
   // New photos come first, where they can be captioned without scrolling past the saved ones.
   const groups = [
     { title: 'New', members: photos.filter(({ id }) => !savedIds.has(id)) },
@@ -42,22 +37,15 @@ export function PhotosEditorScreen(): ReactElement {
   return (
     <FormScreen title="General photos" onCancel={cancel} onSave={savePhotos}>
       <RecoveredFormNotice session={session} />
-      <Card>
-        <Field
-          label="Photos"
-          hint="The cover photo is on the inspection’s card and on page 1 of the report."
-          accessory={
-            <AppText variant="caption" tone="secondary" isTabular>
-              {`${progress}${photos.length} of ${MAX_GENERAL_PHOTO_COUNT}`}
-            </AppText>
-          }
-        >
-          <View style={styles.sources}>
-            <PhotoSourceTiles session={session} tileStyle={styles.source} />
-          </View>
-        </Field>
-        <PhotoProblemNotice session={session} />
-      </Card>
+      <PhotoCard
+        session={session}
+        hint="The cover photo is on the inspection’s card and on page 1 of the report."
+      >
+        <CardGrid columnCount={2}>
+          <PhotoSourceTile session={session} source="camera" />
+          <PhotoSourceTile session={session} source="gallery" />
+        </CardGrid>
+      </PhotoCard>
       {groups.map(({ title, members }) => (
         <Card key={title}>
           {groups.length > 1 && <CardHeader title={title} />}
@@ -82,8 +70,3 @@ export function PhotosEditorScreen(): ReactElement {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', gap: spacing.sm },
-  source: { flex: 1 },
-});

@@ -1,22 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildInspection } from '../../../tests/builders/inspectionBuilders';
 import { buildPhotos, buildReportExport } from '../../../tests/builders/reportBuilders';
-import { findDialog, flushUpdates, renderApp } from '../../../tests/support/renderApp';
+import { exportReport, openMugs } from '../../../tests/support/inspectorSteps';
+import { findDialog, flushUpdates } from '../../../tests/support/renderApp';
 
 const FILE_NAME = '2027-01-11 Stoneware mugs r1.pdf';
 
-async function openDetail(overrides = {}) {
-  const inspection = buildInspection({ status: 'completed', ...overrides });
-  const app = await renderApp({ inspections: [inspection] });
-  await app.press(/^Stoneware mugs/);
-  return app;
+function openDetail(overrides = {}) {
+  return openMugs({ status: 'completed', ...overrides });
 }
 
 async function openReport(overrides = {}) {
   const app = await openDetail(overrides);
-  await app.press('Export PDF');
-  await screen.findByRole('button', { name: 'Share' });
+  await exportReport(app);
   return app;
 }
 

@@ -5,8 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Field } from '../../components/Field';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { ReadOnlyScreen } from '../../components/ReadOnlyScreen';
 import { formatTimestamp } from '../../domain/text/dates';
 import { useInspection } from '../../providers/AppStoreProvider';
 import { SIGNATURE_PREVIEW_HEIGHT, SignatureDrawing } from './SignatureDrawing';
@@ -16,9 +15,7 @@ export function ReadOnlySignOff({ inspectionId }: { inspectionId: string }): Rea
   const signOff = useInspection(inspectionId)?.signOff;
   if (!signOff) return null;
   return (
-    <ScrollScreen
-      header={<ScreenHeader title="Sign-off" subtitle={formatTimestamp(signOff.signedAt)} />}
-    >
+    <ReadOnlyScreen title="Sign-off" subtitle={formatTimestamp(signOff.signedAt)}>
       {SIGNER_ROLES.map((role) => {
         const { name, signature } = signOff[role];
         return (
@@ -40,6 +37,6 @@ export function ReadOnlySignOff({ inspectionId }: { inspectionId: string }): Rea
           </Card>
         );
       })}
-    </ScrollScreen>
+    </ReadOnlyScreen>
   );
 }

@@ -32,7 +32,7 @@ export function SignOffForm(): ReactElement {
         title: `Complete without ${unsignedRoles.length > 1 ? 'signatures' : `the ${unsignedRoles.join()}’s signature`}?`,
         message: `The report will say “Not signed” for the ${unsignedRoles.join(' and the ')}.`,
         confirmLabel: 'Complete',
-        cancelLabel: 'Go back',
+        cancelLabel: 'Keep editing',
       }));
     if (isConfirmed) await finishSave(() => saveSignOffEditor(values));
   }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
+import { BottomBarButton } from '../../../components/BottomBarButton';
 import { MAX_CHECK_COUNT } from '../../../domain/inspection/limits';
 import { REFUSAL_MESSAGES } from '../../../domain/inspection/refusal';
 import { useOpenEditor } from '../../../hooks/useOpenEditor';
@@ -23,18 +22,5 @@ export function AddCheckButton({ inspectionId }: { inspectionId: string }): Reac
       });
   }
 
-  return (
-    <Button
-      label="Add check"
-      icon="add"
-      variant="tinted"
-      size="main"
-      onPress={addCheck}
-      style={styles.button}
-    />
-  );
+  return <BottomBarButton label="Add check" icon="add" variant="tinted" onPress={addCheck} />;
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

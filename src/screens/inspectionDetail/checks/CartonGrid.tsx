@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { CardGrid, useColumnCount } from '../../../components/CardGrid';
 import { IconButton } from '../../../components/IconButton';
 import type { Carton } from '../../../domain/cartons/cartonSample';
 import { formatNumber } from '../../../domain/text/numbers';
@@ -10,7 +11,6 @@ import { CartonCell, type CartonHandlers } from './CartonCell';
 
 /** A draw can hold 3,150 cartons, so the grid shows one page of them. */
 const PAGE_ROW_COUNT = 6;
-const CELL_GAP = 6;
 const DIGIT_WIDTH = 10;
 const MIN_DIGIT_COUNT = 3;
 
@@ -22,20 +22,10 @@ interface CartonGridProps {
   handlers: CartonHandlers | null;
 }
 
-function useColumnCount(digitCount: number): number {
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
-  // The screen and the card are each padded on both sides.
-  const gridWidth = Math.min(width, sizes.maxContentWidth) - 4 * spacing.lg;
-  const textWidth = digitCount * DIGIT_WIDTH * fontScale;
-  const cellWidth = Math.max(sizes.touchTarget, textWidth + spacing.md);
-  return Math.max(1, Math.floor((gridWidth + CELL_GAP) / (cellWidth + CELL_GAP)));
-}
-
 export function CartonGrid({ cartons, unitCounts, handlers }: CartonGridProps): ReactElement {
-  const columnCount = useColumnCount(
-    Math.max(MIN_DIGIT_COUNT, String(cartons.at(-1)?.number).length),
-  );
+  const digitCount = Math.max(MIN_DIGIT_COUNT, String(cartons.at(-1)?.number).length);
+  const textWidth = digitCount * DIGIT_WIDTH * useFontScale();
+  const columnCount = useColumnCount(Math.max(sizes.touchTarget, textWidth + spacing.md));
   const pageSize = PAGE_ROW_COUNT * columnCount;
   const [visibleIndex, setVisibleIndex] = useState(() =>
     Math.max(
@@ -73,21 +63,16 @@ export function CartonGrid({ cartons, unitCounts, handlers }: CartonGridProps): 
           />
         </View>
       )}
-      <View style={styles.grid}>
+      <CardGrid columnCount={columnCount}>
         {page.map((carton) => (
-          // Rounded down, so that a row never wraps early.
-          <View
+          <CartonCell
             key={carton.number}
-            style={[styles.slot, { width: `${Math.floor(1e4 / columnCount) / 100}%` }]}
-          >
-            <CartonCell
-              carton={carton}
-              unitCount={unitCounts?.get(carton.number)}
-              handlers={handlers}
-            />
-          </View>
+            carton={carton}
+            unitCount={unitCounts?.get(carton.number)}
+            handlers={handlers}
+          />
         ))}
-      </View>
+      </CardGrid>
       {replacements.length > 0 && (
         <AppText variant="caption" tone="secondary">
           {`Chosen by hand: ${replacements.join(', ')}`}
@@ -100,6 +85,4 @@ export function CartonGrid({ cartons, unitCounts, handlers }: CartonGridProps): 
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.sm },
   range: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_GAP / 2 },
-  slot: { padding: CELL_GAP / 2 },
 });

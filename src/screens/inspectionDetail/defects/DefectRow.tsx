@@ -2,10 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
+import { DefectBadges } from '../../../components/DefectBadges';
 import { Icon } from '../../../components/Icon';
 import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
-import { SeverityBadge } from '../../../components/SeverityBadge';
 import { Touchable } from '../../../components/Touchable';
 import type { Defect } from '../../../domain/defects/defect';
 import { formatSeverity } from '../../../domain/inspection/severity';
@@ -64,11 +63,7 @@ export const DefectRow = memo(function DefectRow({
           <AppText weight="semibold" numberOfLines={2}>
             {defect.description}
           </AppText>
-          <View style={styles.details}>
-            <SeverityBadge severity={defect.severity} />
-            <AppText weight="semibold" isTabular>{`× ${defect.quantity}`}</AppText>
-            {!isCounted && <Badge label="Not counted" />}
-          </View>
+          <DefectBadges defect={defect} isCounted={isCounted} />
         </View>
         {!onIncrement && <Icon name="chevron-forward" size={18} tone="secondary" />}
       </Touchable>
@@ -104,7 +99,6 @@ const styles = StyleSheet.create({
   },
   readOnly: { paddingRight: spacing.lg },
   text: { flex: 1, gap: 6 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   incrementColumn: {
     width: INCREMENT_COLUMN_WIDTH,
     alignItems: 'center',

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { CardHeader } from '../../../components/CardHeader';
+import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import type { Inspection } from '../../../domain/inspection/inspection';
 import { useOpenEditor } from '../../../hooks/useOpenEditor';
 import { useActions } from '../../../providers/AppStoreProvider';
 import { spacing } from '../../../theme';
-import { PhotoGrid } from './PhotoGrid';
 
 export function PhotosSection({ inspection }: { inspection: Inspection }): ReactElement {
   const { openPhotosEditor, openRemarksEditor } = useActions();
@@ -37,7 +37,7 @@ export function PhotosSection({ inspection }: { inspection: Inspection }): React
           action={isDraft && hasPhotos ? photosAction : undefined}
         />
         {hasPhotos ? (
-          <PhotoGrid photos={generalPhotos} />
+          <PhotoGrid photos={generalPhotos} hasCover />
         ) : (
           <AppText tone="secondary">
             {isDraft

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { VerdictCard } from '../../../components/verdict/VerdictCard';
@@ -11,9 +11,13 @@ import { spacing } from '../../../theme';
 import { useCompletion } from '../useCompletion';
 import { SignOffRow } from './SignOffRow';
 
+/** On a narrower screen the two buttons share a row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 export function InspectionSummary({ inspection }: { inspection: Inspection }): ReactElement {
   const navigation = useNavigation();
   const { markComplete } = useCompletion(inspection);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const verdict = getVerdict(inspection);
   return (
     <View style={styles.summary}>
@@ -26,14 +30,14 @@ export function InspectionSummary({ inspection }: { inspection: Inspection }): R
         <View style={styles.buttons}>
           <Button
             label="Mark complete"
-            icon="checkmark-done-outline"
+            icon={hasIcons ? 'checkmark-done-outline' : undefined}
             variant="outlined"
             onPress={() => void markComplete()}
             style={styles.button}
           />
           <Button
             label="Export PDF"
-            icon="document-text-outline"
+            icon={hasIcons ? 'document-text-outline' : undefined}
             variant="outlined"
             onPress={() => navigation.navigate('Report', { inspectionId: inspection.id })}
             style={styles.button}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+import { VERDICT_STRIP_HEIGHT } from './VerdictStrip';
+
+/** The scroll offset at which the verdict's name leaves the screen. */
+const VERDICT_OFFSET = 32;
+/** Absorbs the rounding of a scroll to `tabsOffset`, which must not pin the tabs. */
+const OFFSET_TOLERANCE = 1;
+
+interface PinnedHeader {
+  isVerdictPinned: boolean;
+  areTabsPinned: boolean;
+  /** The scroll offset at which the tabs are directly below the pinned verdict. */
+  tabsOffset: number;
+  tabsHeight: number;
+  onSummaryLayout: (event: LayoutChangeEvent) => void;
+  onTabsLayout: (event: LayoutChangeEvent) => void;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+}
+
+/** FlashList's `stickyHeaderIndices` would give a screen reader two sets of tabs. */
+export function usePinnedHeader(): PinnedHeader {
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const [tabsHeight, setTabsHeight] = useState(0);
+  const [isVerdictPinned, setIsVerdictPinned] = useState(false);
+  const [areTabsPinned, setAreTabsPinned] = useState(false);
+  const tabsOffset = summaryHeight - VERDICT_STRIP_HEIGHT;
+  return {
+    isVerdictPinned,
+    areTabsPinned,
+    tabsOffset,
+    tabsHeight,
+    onSummaryLayout: ({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height),
+    onTabsLayout: ({ nativeEvent }) => setTabsHeight(nativeEvent.layout.height),
+    onScroll({ nativeEvent: { contentOffset } }) {
+      setIsVerdictPinned(contentOffset.y > VERDICT_OFFSET);
+      setAreTabsPinned(contentOffset.y > tabsOffset + OFFSET_TOLERANCE);
+    },
+  };
+}
