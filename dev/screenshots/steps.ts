@@ -13,6 +13,12 @@ export function selectRadio(container: Page | Locator, name: string | RegExp): P
   return container.getByRole('radio', { name, exact: true }).click();
 }
 
+/** Waits for the sheet to slide down, because it holds the focus until then. */
+export async function selectSheetOption(page: Page, name: string): Promise<void> {
+  await selectRadio(page, name);
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
 export function getField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name, exact: true });
 }
@@ -29,7 +35,7 @@ export async function calculatePlan(page: Page, lotSize: string, aql?: string): 
   await getField(page, 'Lot size').blur();
   if (!aql) return;
   await pressButton(page, 'AQL, 2.5');
-  await selectRadio(page, aql);
+  await selectSheetOption(page, aql);
 }
 
 export async function scrollToTop(page: Page, text: string | RegExp): Promise<void> {

@@ -1,5 +1,5 @@
 import type { ScreenshotEntry } from '../screenshotEntry';
-import { calculatePlan, getButton, pressButton, selectRadio } from '../steps';
+import { calculatePlan, getButton, pressButton, selectSheetOption } from '../steps';
 
 /** Returns the steps that calculate a plan and then press one button. */
 function createButtonSteps(
@@ -23,7 +23,7 @@ export const entries: ScreenshotEntry[] = [
     async steps(page) {
       await calculatePlan(page, '10,000,000');
       await pressButton(page, 'Inspection type, Normal');
-      await selectRadio(page, 'Reduced');
+      await selectSheetOption(page, 'Reduced');
     },
   },
   {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import type { ScreenshotEntry } from '../screenshotEntry';
-import { getButton, getField, pressButton } from '../steps';
+import { getButton, getField, pressButton, selectSheetOption } from '../steps';
 
 const LOGO_PATH = path.join(__dirname, '../../../assets/splash-icon.png');
 
@@ -63,9 +63,7 @@ export const entries: ScreenshotEntry[] = [
       await openSettings(page);
       for (const name of [/^Critical,/, /^Major,/, /^Minor,/]) {
         await pressButton(page, name);
-        const option = page.getByRole('radio', { name: 'Not inspected' });
-        await option.click();
-        await option.waitFor({ state: 'detached' });
+        await selectSheetOption(page, 'Not inspected');
       }
       await page.getByText('at least one class').scrollIntoViewIfNeeded();
     },

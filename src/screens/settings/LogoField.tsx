@@ -7,7 +7,6 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { PhotoImage } from '../../components/photos/PhotoImage';
-import type { ProblemText } from '../../components/problemTexts';
 import type { Logo } from '../../domain/settings/settings';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
 import { useToast } from '../../providers/ToastProvider';
@@ -18,11 +17,8 @@ import { useLogoPicker } from './useLogoPicker';
 /** At the default text size. Without a basis, Yoga gives a view with a growing child a whole line. */
 const BUTTONS_WIDTH = 128;
 
-const PROBLEM_TEXTS: Record<LogoProblem, ProblemText> = {
-  libraryDenied: {
-    title: 'Photo library access is off',
-    message: 'Allow it in the phone’s settings to add a logo.',
-  },
+const PROBLEM_TEXTS: Record<LogoProblem, { title: string; message?: string }> = {
+  libraryDenied: { title: 'Photo library access is off' },
   pickerFailed: {
     title: 'No logo was added',
     message: 'Try again. A picture kept in the cloud needs a connection.',
