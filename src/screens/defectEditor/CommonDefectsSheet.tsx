@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import type { Inspection } from '../../domain/inspection/inspection';
 import {
@@ -26,12 +26,13 @@ export function CommonDefectsSheet({
   onSelect,
   onClose,
 }: CommonDefectsSheetProps): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
   const [likelyType] = useState(() => guessProductType(inspection));
   const [expandedType, setExpandedType] = useState<ProductType | null>(likelyType);
   const productTypes = [...new Set([likelyType, ...PRODUCT_TYPES])];
 
   return (
-    <Sheet isOpen title="Common defects" onClose={onClose}>
+    <Sheet ref={sheetRef} isOpen title="Common defects" onClose={onClose}>
       <View>
         {productTypes.map((productType) => {
           const { name, descriptions } = productType;
@@ -62,8 +63,8 @@ export function CommonDefectsSheet({
                       label={description}
                       numberOfLines={2}
                       onPress={() => {
-                        onClose();
                         onSelect(description);
+                        sheetRef.current?.slideDown();
                       }}
                     />
                   ))}

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
-import { Sheet, type SheetProps } from '../../components/Sheet';
+import { Sheet, type SheetHandle, type SheetProps } from '../../components/Sheet';
 import { SEVERITIES, SEVERITY_LABELS, type Severity } from '../../domain/inspection/severity';
 import { radius, spacing, useTheme } from '../../theme';
 
@@ -28,8 +28,9 @@ const EXPLANATIONS: Record<Severity, { icon: IconName; meaning: string; examples
 
 export function SeveritySheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const { tones } = useTheme();
+  const sheetRef = useRef<SheetHandle>(null);
   return (
-    <Sheet {...props} title="How serious is it?">
+    <Sheet {...props} ref={sheetRef} title="How serious is it?">
       {SEVERITIES.map((severity) => {
         const { icon, meaning, examples } = EXPLANATIONS[severity];
         return (
@@ -49,7 +50,12 @@ export function SeveritySheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>): Re
           </View>
         );
       })}
-      <Button label="Got it" variant="tinted" size="main" onPress={props.onClose} />
+      <Button
+        label="Got it"
+        variant="tinted"
+        size="main"
+        onPress={() => sheetRef.current?.slideDown()}
+      />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { VERDICT_STRIP_HEIGHT } from './VerdictStrip';
@@ -21,21 +21,34 @@ interface PinnedHeader {
 
 /** FlashList's `stickyHeaderIndices` would give a screen reader two sets of tabs. */
 export function usePinnedHeader(): PinnedHeader {
-  const [summaryHeight, setSummaryHeight] = useState(0);
+  const [tabsOffset, setTabsOffset] = useState(0);
   const [tabsHeight, setTabsHeight] = useState(0);
   const [isVerdictPinned, setIsVerdictPinned] = useState(false);
   const [areTabsPinned, setAreTabsPinned] = useState(false);
-  const tabsOffset = summaryHeight - VERDICT_STRIP_HEIGHT;
+  const scrollOffsetRef = useRef(0);
+
+  function updatePinning(currentTabsOffset: number): void {
+    setIsVerdictPinned(scrollOffsetRef.current > VERDICT_OFFSET);
+    setAreTabsPinned(scrollOffsetRef.current > currentTabsOffset + OFFSET_TOLERANCE);
+  }
+
   return {
     isVerdictPinned,
     areTabsPinned,
     tabsOffset,
     tabsHeight,
-    onSummaryLayout: ({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height),
-    onTabsLayout: ({ nativeEvent }) => setTabsHeight(nativeEvent.layout.height),
+    onSummaryLayout({ nativeEvent: { layout } }) {
+      // A covered screen can measure zero.
+      if (layout.height === 0) return;
+      const newTabsOffset = layout.height - VERDICT_STRIP_HEIGHT;
+      setTabsOffset(newTabsOffset);
+      updatePinning(newTabsOffset);
+    },
+    onTabsLayout: ({ nativeEvent: { layout } }) =>
+      layout.height > 0 && setTabsHeight(layout.height),
     onScroll({ nativeEvent: { contentOffset } }) {
-      setIsVerdictPinned(contentOffset.y > VERDICT_OFFSET);
-      setAreTabsPinned(contentOffset.y > tabsOffset + OFFSET_TOLERANCE);
+      scrollOffsetRef.current = contentOffset.y;
+      updatePinning(tabsOffset);
     },
   };
 }
