@@ -7,10 +7,10 @@ import { createRepository } from '../../src/storage/repository';
 export async function seedRecords(
   { keyValueStorage }: Services,
   inspections: Inspection[],
-  settings: Settings,
+  settings?: Settings,
 ): Promise<void> {
   const repository = createRepository(keyValueStorage);
   await Promise.all(inspections.map((inspection) => repository.writeInspection(inspection)));
-  await repository.writeSettings(settings);
+  if (settings) await repository.writeSettings(settings);
   await repository.writeMarker();
 }

@@ -1,12 +1,10 @@
-import { buildDefect, buildInspection } from '../../tests/builders/inspectionBuilders';
-import { buildChecks, buildPhotos } from '../../tests/builders/reportBuilders';
+import {
+  buildChecks,
+  buildDefects,
+  buildInspection,
+  buildPhotos,
+} from '../../tests/builders/inspectionBuilders';
 import { selectPhotos } from './photoSelection';
-
-function buildDefects(defectCount: number, photoCount: number) {
-  return Array.from({ length: defectCount }, () =>
-    buildDefect({ photos: buildPhotos(photoCount) }),
-  );
-}
 
 describe('selectPhotos', () => {
   it('selects 4 photos of a defect, and all check and general photos', () => {

@@ -1,5 +1,10 @@
-import { buildDefect, buildInspection } from '../../tests/builders/inspectionBuilders';
-import { buildChecks, buildPhotos, buildReportExport } from '../../tests/builders/reportBuilders';
+import {
+  buildChecks,
+  buildDefect,
+  buildInspection,
+  buildPhotos,
+} from '../../tests/builders/inspectionBuilders';
+import { buildReportExport } from '../../tests/builders/reportBuilders';
 import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import { getReportContentHash, getReportFileName } from './reportContent';
 

@@ -1,11 +1,12 @@
-import { buildDefect, buildInspection, buildPhoto } from '../../tests/builders/inspectionBuilders';
 import {
   buildChecks,
-  buildPhotos,
-  buildReportContent,
-  buildReportExport,
-} from '../../tests/builders/reportBuilders';
-import { getHtmlText, renderMarkup } from '../../tests/support/reportText';
+  buildDefect,
+  buildDefects,
+  buildInspection,
+  buildPhoto,
+} from '../../tests/builders/inspectionBuilders';
+import { buildReportContent, buildReportExport } from '../../tests/builders/reportBuilders';
+import { getHtmlText, renderReportMarkup } from '../../tests/support/reportText';
 import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import { renderCoverHtml, renderReportHtml } from './reportHtml';
 
@@ -16,7 +17,7 @@ describe('renderReportHtml', () => {
     const band = { nominal: '1', lowerTolerance: '0', upperTolerance: '0', readings: [] };
     const check = { name: text, note: text, measurement: { ...band, unit: text } };
 
-    const markup = renderMarkup(
+    const markup = renderReportMarkup(
       {
         title: text,
         supplier: text,
@@ -42,13 +43,13 @@ describe('renderReportHtml', () => {
   });
 
   it('allows only inline styles and data images', () => {
-    expect(renderMarkup({})).toContain(
+    expect(renderReportMarkup({})).toContain(
       `content="default-src 'none'; style-src 'unsafe-inline'; img-src data:"`,
     );
   });
 
   it('divides the report into parts that hold the same text when it exceeds maxPartLength', () => {
-    const defects = Array.from({ length: 20 }, () => buildDefect({ photos: buildPhotos(3) }));
+    const defects = buildDefects(20, 3);
     const content = buildReportContent(buildInspection({ defects }));
 
     const parts = renderReportHtml(content, 10_000);

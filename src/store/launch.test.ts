@@ -18,7 +18,7 @@ function buildInspections(count) {
   return Array.from({ length: count }, (_, index) => buildInspection({ title: `Lot ${index}` }));
 }
 
-/** Launches with the oldest inspection's batch held back, until `finishLoading` is called. */
+/** Launches with the oldest inspection's batch deferred until `finishLoading` is called. */
 async function launchPartially(services, inspections) {
   const release = services.device.deferCalls(({ target }) => target.includes(inspections[0].id));
   const { state, actions } = createAppStore(services);

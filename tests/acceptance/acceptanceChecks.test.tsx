@@ -1,13 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildDefect, buildPhoto } from '../builders/inspectionBuilders';
+import { getPhotoFilePaths } from '../support/deviceFiles';
 import {
   addPhoto,
   CHIP_ROW,
   createInspection,
   enterText,
   exportReport,
-  getPhotoFilePaths,
   getStoredDefects,
   openMugs,
   pressInDialog,

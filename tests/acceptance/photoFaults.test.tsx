@@ -2,13 +2,13 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakeImage, decodeFakeImage } from '../../dev/fakes/fakeImage';
 import { buildDefect, buildPhoto } from '../builders/inspectionBuilders';
+import { getPhotoFilePaths } from '../support/deviceFiles';
 import {
   addPhoto,
   CHIP_ROW,
   deletePhoto,
   enterText,
   exportReport,
-  getPhotoFilePaths,
   getStoredDefects,
   MUGS_CARD,
   openMugs,

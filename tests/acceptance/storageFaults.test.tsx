@@ -3,19 +3,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeImage } from '../../dev/fakes/fakeImage';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { buildDefect, buildInspection, buildPhoto } from '../builders/inspectionBuilders';
+import { getPhotoFilePaths } from '../support/deviceFiles';
 import {
   addPhoto,
   CHIP_ROW,
   createInspection,
   enterText,
-  getPhotoFilePaths,
   getStoredDefects,
   getStoredInspections,
   openMugs,
   pressInDialog,
   saveForm,
 } from '../support/inspectorSteps';
-import { changeAppState, flushUpdates, renderApp, seedDevice } from '../support/renderApp';
+import { changeAppState, flushUpdates, renderApp } from '../support/renderApp';
+import { seedDevice } from '../support/seedDevice';
 
 async function startDefect(overrides = {}) {
   const app = await openMugs(overrides);

@@ -9,8 +9,8 @@ import { createPdfPrinter } from '../../dev/server/pdfPrinter';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { assemblePdf } from '../../src/report/pdf/assemblePdf';
 import { renderReportHtml } from '../../src/report/reportHtml';
-import { buildDefect, buildInspection } from '../builders/inspectionBuilders';
-import { buildPhotos, buildReportContent } from '../builders/reportBuilders';
+import { buildDefect, buildInspection, buildPhotos } from '../builders/inspectionBuilders';
+import { buildReportContent } from '../builders/reportBuilders';
 import { exportPdf } from './support/exportPdf';
 import { readPageImageCounts, readPdf } from './support/readPdf';
 

@@ -1,6 +1,6 @@
 import { v7 as createId } from 'uuid';
 
-import { createStandardChecks } from '../../src/domain/checks/check';
+import { createStandardChecks, type Check } from '../../src/domain/checks/check';
 import type { Defect } from '../../src/domain/defects/defect';
 import type { Inspection } from '../../src/domain/inspection/inspection';
 import { getPhotoFilePath, type Photo } from '../../src/domain/photo/photo';
@@ -23,6 +23,10 @@ export function buildPhoto(overrides: Partial<Photo> = {}): Photo {
   };
 }
 
+export function buildPhotos(photoCount: number): Photo[] {
+  return Array.from({ length: photoCount }, () => buildPhoto());
+}
+
 type DefectOverrides = Partial<Omit<Defect, 'photos'>> & { photos?: Photo[] };
 
 /** `buildInspection` fills in `inspectionId`. */
@@ -40,6 +44,17 @@ export function buildDefect({ photos = [], ...overrides }: DefectOverrides = {})
     updatedAt: CREATED_AT,
     ...overrides,
   };
+}
+
+export function buildDefects(defectCount: number, photoCountPerDefect = 0): Defect[] {
+  return Array.from({ length: defectCount }, () =>
+    buildDefect({ photos: buildPhotos(photoCountPerDefect) }),
+  );
+}
+
+/** Returns the standard checks with the overrides for each check id. */
+export function buildChecks(overridesById: Record<string, Partial<Check>>): Check[] {
+  return createStandardChecks().map((check) => ({ ...check, ...overridesById[check.id] }));
 }
 
 /** A draft of 1,000 units at level II: n 80, critical 0/1, major 5/6 and minor 7/8. */

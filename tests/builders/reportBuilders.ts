@@ -1,20 +1,9 @@
 import { v7 as createId } from 'uuid';
 
-import { createStandardChecks, type Check } from '../../src/domain/checks/check';
 import { getAllPhotos, type Inspection } from '../../src/domain/inspection/inspection';
 import { getReportFilePath, type ReportExport } from '../../src/domain/inspection/reportExport';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import type { ReportContent } from '../../src/report/reportContent';
-import { buildPhoto } from './inspectionBuilders';
-
-export function buildPhotos(photoCount: number) {
-  return Array.from({ length: photoCount }, () => buildPhoto());
-}
-
-/** Returns the standard checks with the overrides for each check id. */
-export function buildChecks(overridesById: Record<string, Partial<Check>>): Check[] {
-  return createStandardChecks().map((check) => ({ ...check, ...overridesById[check.id] }));
-}
 
 export function buildReportExport(overrides: Partial<ReportExport> = {}): ReportExport {
   const id = createId();

@@ -3,17 +3,16 @@ import path from 'node:path';
 
 import { unpackTar } from 'modern-tar';
 
-import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { getVerdict } from '../../src/domain/inspection/verdict';
 import { getFileDigests, readJsonEntry, restoreBackupBytes } from './backupHarness';
-import { launchStore } from './storeHarness';
+import { launchFreshInstall } from './storeHarness';
 
 describe('the version 1 backup', () => {
   const bytes = new Uint8Array(readFileSync(path.join(__dirname, '../fixtures/backup-v1.tar')));
   let store, entries, manifest;
 
   beforeAll(async () => {
-    const freshInstall = await launchStore(createFakeServices());
+    const freshInstall = await launchFreshInstall();
     await restoreBackupBytes(freshInstall, bytes);
     store = await freshInstall.relaunch();
     entries = await unpackTar(bytes);

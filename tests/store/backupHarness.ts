@@ -2,10 +2,12 @@ import { createHash } from 'node:crypto';
 
 import { packTar, unpackTar } from 'modern-tar';
 
+import { createFakeImage } from '../../dev/fakes/fakeImage';
 import { createCheck } from '../../src/domain/checks/check';
 import { MANIFEST_CHECKSUM_NAME, MANIFEST_NAME } from '../../src/storage/backup/backupFormat';
 import { buildDefect, buildInspection, buildPhoto } from '../builders/inspectionBuilders';
 import { buildReportExport } from '../builders/reportBuilders';
+import { getCachedFilePaths } from '../support/deviceFiles';
 import { launchSeededStore } from './storeHarness';
 
 /** An inspection with a file of every kind: four photos and a report. */
@@ -28,6 +30,14 @@ export async function createBackupBytes(store, scope = { kind: 'everything' }) {
 export async function launchBackedUpStore(inspections = [buildFullInspection()]) {
   const source = await launchSeededStore(inspections);
   return { source, inspections, bytes: await createBackupBytes(source) };
+}
+
+export async function launchWithPhoto(byteCount) {
+  const photo = buildPhoto();
+  const store = await launchSeededStore([buildInspection({ generalPhotos: [photo] })]);
+  const { device } = store;
+  device.writeFile(device.documentDirectoryUri + photo.filePath, createFakeImage({}, byteCount));
+  return store;
 }
 
 export function openBackupBytes(store, bytes, options = {}) {
@@ -57,7 +67,7 @@ export function getDeviceSnapshot(store) {
   return {
     values: Object.fromEntries(device.storedValues),
     files: getFileDigests(store),
-    cachedPaths: device.listFilePaths(device.cacheDirectoryUri),
+    cachedPaths: getCachedFilePaths(store),
   };
 }
 
@@ -70,7 +80,7 @@ export function createEntry(name, text) {
   return { header: { name, size: data.length }, data };
 }
 
-/** Repacks `bytes` after `edit` has changed the manifest or the entries, and signs the manifest. */
+/** Repacks `bytes` after `edit` has changed the manifest or the entries, with a valid checksum. */
 export async function editArchive(bytes, edit) {
   const allEntries = await unpackTar(bytes);
   const manifest = readJsonEntry(allEntries, MANIFEST_NAME);

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { packTar } from 'modern-tar';
 
 import { createFakeImage } from '../../dev/fakes/fakeImage';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { buildInspection, buildPhoto } from '../builders/inspectionBuilders';
 import {
   buildFullInspection,
@@ -12,10 +11,11 @@ import {
   getDeviceSnapshot,
   getFileDigests,
   launchBackedUpStore,
+  launchWithPhoto,
   openBackupBytes,
   replaceFirstRecord,
 } from './backupHarness';
-import { launchSeededStore, launchStore } from './storeHarness';
+import { launchFreshInstall } from './storeHarness';
 
 const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 300 };
 
@@ -30,7 +30,7 @@ beforeAll(async () => {
 
 /** Returns the reason for a refusal, or 'restored'. Asserts that nothing else can happen. */
 async function getOutcome(candidateBytes) {
-  const store = await launchStore(createFakeServices());
+  const store = await launchFreshInstall();
   const snapshot = getDeviceSnapshot(store);
   const { failure } = await openBackupBytes(store, candidateBytes);
   if (failure) {
@@ -151,13 +151,8 @@ describe('an edited backup', () => {
 
 describe('a large bad file', () => {
   async function countReads(editBytes) {
-    const photo = buildPhoto();
-    const { device, ...rest } = await launchSeededStore([
-      buildInspection({ generalPhotos: [photo] }),
-    ]);
-    device.writeFile(device.documentDirectoryUri + photo.filePath, createFakeImage({}, 12_000_000));
-    const archiveBytes = editBytes(await createBackupBytes({ device, ...rest }));
-    const store = await launchStore(createFakeServices());
+    const archiveBytes = editBytes(await createBackupBytes(await launchWithPhoto(12_000_000)));
+    const store = await launchFreshInstall();
     let readCount = 0;
     store.device.beforeCall = ({ method }) => void (readCount += Number(method === 'read'));
     const { failure } = await openBackupBytes(store, archiveBytes);
@@ -182,7 +177,7 @@ describe('a large bad file', () => {
   });
 });
 
-describe('properties', () => {
+describe('a backup with arbitrary damage', () => {
   const getIndexArbitrary = () => fc.noBias(fc.nat(bytes.length - 1));
 
   it('refuses every truncation as truncated', () =>

@@ -15,6 +15,5 @@ export async function launchReportStore(overrides = {}) {
     },
     getExports: () => store.getState().inspections[0].exports,
     listReportPaths: () => store.device.listFilePaths().filter((path) => path.endsWith('.pdf')),
-    listCachedPaths: () => store.device.listFilePaths(store.device.cacheDirectoryUri),
   };
 }

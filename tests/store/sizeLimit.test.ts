@@ -1,7 +1,6 @@
-import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { buildDefect, buildInspection } from '../builders/inspectionBuilders';
 import { createBackupBytes, restoreBackupBytes } from './backupHarness';
-import { launchSeededStore, launchStore } from './storeHarness';
+import { launchFreshInstall, launchSeededStore } from './storeHarness';
 
 /** Returns a draft of exactly 1.5 MB that a carton draw has then made larger. */
 async function launchPastSizeLimit() {
@@ -29,7 +28,7 @@ describe('an inspection that is past the size limit', () => {
   it('is restored from its backup', async () => {
     const bytes = await createBackupBytes(await launchPastSizeLimit());
 
-    const result = await restoreBackupBytes(await launchStore(createFakeServices()), bytes);
+    const result = await restoreBackupBytes(await launchFreshInstall(), bytes);
 
     expect(result).toEqual({ addedCount: 1, failure: null });
   });

@@ -19,8 +19,9 @@ function launchFixture() {
   for (const [key, value] of Object.entries(storedValues)) {
     device.storedValues.set(key, JSON.stringify(value));
   }
-  for (const path of filePaths)
+  for (const path of filePaths) {
     device.writeFile(device.documentDirectoryUri + path, createFakeImage());
+  }
   return launchStore(services);
 }
 

@@ -2,7 +2,7 @@ import { format } from 'node:util';
 
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
-// Rendering the whole app can take seconds on a busy two-core machine.
+// Rendering the whole app can take seconds on a slow CI runner.
 configure({ asyncUtilTimeout: 15_000 });
 
 // A warning fails its test. A test that expects one replaces the method with `jest.spyOn`.

@@ -3,8 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildInspection } from '../builders/inspectionBuilders';
 import { findDialog, flushUpdates, renderApp } from './renderApp';
 
-export { getPhotoFilePaths } from '../store/storeHarness';
-
 export const MUGS_CARD = /^Stoneware mugs/;
 export const CHIP_ROW = /^Chip on rim, /;
 

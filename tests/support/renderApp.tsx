@@ -1,36 +1,9 @@
 import { act, render, screen, userEvent, within } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { createFakeImage } from '../../dev/fakes/fakeImage';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/fakeServices';
 import { App } from '../../src/App';
-import { getAllPhotos, type Inspection } from '../../src/domain/inspection/inspection';
-import type { Settings } from '../../src/domain/settings/settings';
-import { createRepository } from '../../src/storage/repository';
-
-interface StoredData {
-  /** Stored together with a file for each photo. */
-  inspections?: Inspection[];
-  settings?: Settings;
-}
-
-/** Writes to the fake device what an earlier run of the app would have left. */
-export async function seedDevice(
-  services: FakeServices,
-  { inspections = [], settings }: StoredData,
-) {
-  const { device, keyValueStorage } = services;
-  const repository = createRepository(keyValueStorage);
-  await repository.writeMarker();
-  if (settings) await repository.writeSettings(settings);
-  for (const inspection of inspections) {
-    await repository.writeInspection(inspection);
-    for (const { id, filePath, width, height } of getAllPhotos(inspection)) {
-      const image = createFakeImage({ label: id, width, height });
-      device.files.set(device.documentDirectoryUri + filePath, image);
-    }
-  }
-}
+import { seedDevice, type StoredData } from './seedDevice';
 
 /** Lets the promises of the fakes settle, and renders the result. */
 export async function flushUpdates() {

@@ -14,10 +14,16 @@ export function getHtmlText(markup: string): string {
     .trim();
 }
 
-export function renderMarkup(overrides: Partial<Inspection>, content: Partial<ReportContent> = {}) {
+export function renderReportMarkup(
+  overrides: Partial<Inspection>,
+  content: Partial<ReportContent> = {},
+) {
   return renderReportHtml(buildReportContent(buildInspection(overrides), content)).join('');
 }
 
-export function renderText(overrides: Partial<Inspection>, content: Partial<ReportContent> = {}) {
-  return getHtmlText(renderMarkup(overrides, content));
+export function renderReportText(
+  overrides: Partial<Inspection>,
+  content: Partial<ReportContent> = {},
+) {
+  return getHtmlText(renderReportMarkup(overrides, content));
 }

@@ -2,7 +2,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import { buildInspection, buildPhoto } from '../../../tests/builders/inspectionBuilders';
-import { flushUpdates, seedDevice } from '../../../tests/support/renderApp';
+import { flushUpdates } from '../../../tests/support/renderApp';
+import { seedDevice } from '../../../tests/support/seedDevice';
 import { AppStoreProvider } from '../../providers/AppStoreProvider';
 import { ServicesProvider } from '../../providers/ServicesProvider';
 import { PhotoThumbnail } from './PhotoThumbnail';

@@ -12,7 +12,7 @@ const UUIDS = new RegExp(UUID_PATTERN, 'g');
 const base = buildFullInspection();
 const original = { ...base, checks: [...base.checks, createCheck(createId(), 'Drop test')] };
 
-/** Replaces each id with its position of first use, which keeps the references between rows. */
+/** Replaces each id with its index in the order of first use, which keeps the references between rows. */
 function normalizeIds(inspection) {
   const text = JSON.stringify({ ...inspection, reportNumber: '', restoredFrom: null });
   const ids = [...new Set(text.match(UUIDS))];

@@ -4,7 +4,7 @@ import { getRestoredSettings } from './restoredSettings';
 const BACKUP_SETTINGS = {
   ...DEFAULT_SETTINGS,
   inspectorName: 'Lead inspector',
-  contact: 'lin@example.com',
+  contact: 'qc@example.com',
   paperSize: 'letter',
   lastBackupAt: '2026-01-01T00:00:00.000Z',
 };
@@ -12,7 +12,7 @@ const BACKUP_SETTINGS = {
 it('returns the values that differ from the defaults on a fresh install', () => {
   expect(getRestoredSettings(DEFAULT_SETTINGS, BACKUP_SETTINGS)).toEqual({
     inspectorName: 'Lead inspector',
-    contact: 'lin@example.com',
+    contact: 'qc@example.com',
     paperSize: 'letter',
   });
 });

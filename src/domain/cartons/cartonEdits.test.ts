@@ -6,7 +6,7 @@ const sample = {
 };
 
 describe('setCartonOpened', () => {
-  it('ticks only the given carton', () => {
+  it('sets isOpened only on the given carton', () => {
     const { cartons } = setCartonOpened(sample, 5, true);
 
     expect(cartons.map(({ isOpened }) => isOpened)).toEqual([false, true, false]);

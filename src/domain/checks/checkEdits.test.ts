@@ -35,7 +35,7 @@ describe('upsertCheck', () => {
     expect(upsertCheck(inspection, createCheck('own', 'Own'))).toBe('checkLimit');
   });
 
-  it('updates a check in place at the limit', () => {
+  it('updates a check when the inspection has 50', () => {
     const inspection = buildInspection({ checks: fullChecks });
 
     expect(upsertCheck(inspection, createCheck('id1', 'Height')).checks[1].name).toBe('Height');

@@ -64,7 +64,7 @@ describe('decimal arithmetic', () => {
     expect(subtractDecimals('0.05', '0.1')).toBe('-0.05');
   });
 
-  it('compares by value, whatever the trailing zeros', () => {
+  it('compares by value, regardless of trailing zeros', () => {
     expect([
       compareDecimals('9.99', '10'),
       compareDecimals('2.50', '2.5'),

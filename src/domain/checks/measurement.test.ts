@@ -21,7 +21,7 @@ describe('getReadingState', () => {
     ['94.5', 'within'],
     ['96.000', 'within'],
     ['96.000001', 'above'],
-  ])('finds %s %s a band of 94.5 to 96', (reading, expectedState) => {
+  ])('classifies %s as %s for a band of 94.5 to 96', (reading, expectedState) => {
     expect(getReadingState(reading, height)).toBe(expectedState);
   });
 });

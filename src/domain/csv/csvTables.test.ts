@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
 
 import {
+  buildChecks,
   buildDefect,
   buildInspection,
   buildPhoto,
 } from '../../../tests/builders/inspectionBuilders';
-import { buildChecks } from '../../../tests/builders/reportBuilders';
 import { formatCsvHeader, formatCsvRows } from './csvTables';
 
 function parseTable(tableName, overrides) {

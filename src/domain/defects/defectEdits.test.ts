@@ -1,5 +1,6 @@
 import {
   buildDefect,
+  buildDefects,
   buildInspection,
   buildPhoto,
 } from '../../../tests/builders/inspectionBuilders';
@@ -14,8 +15,6 @@ const INPUT = {
   notes: '',
   photos: [],
 };
-
-const buildDefects = (length) => Array.from({ length }, () => buildDefect());
 
 describe('upsertDefect', () => {
   it('appends a defect when its id is new', () => {

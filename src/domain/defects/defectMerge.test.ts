@@ -2,6 +2,7 @@ import {
   buildDefect,
   buildInspection,
   buildPhoto,
+  buildPhotos,
 } from '../../../tests/builders/inspectionBuilders';
 import { findDuplicateDefects, getExceededMergeLimit, mergeDefect } from './defectMerge';
 
@@ -15,7 +16,6 @@ const SOURCE = {
   photos: [],
 };
 
-const buildPhotos = (length) => Array.from({ length }, () => buildPhoto());
 const buildWithTarget = (overrides = {}) =>
   buildInspection({ defects: [buildDefect({ id: 'target', ...overrides })] });
 

@@ -18,12 +18,12 @@ describe('extendStroke', () => {
   });
 
   it('stops at 2,000 points', () => {
-    let scribble = signature;
+    let longSignature = signature;
 
     for (let index = 0; index < 2100; index++) {
-      scribble = extendStroke(scribble, { x: index % 2, y: 0.5 });
+      longSignature = extendStroke(longSignature, { x: index % 2, y: 0.5 });
     }
 
-    expect(startStroke(scribble, { x: 0, y: 0 }).flat()).toHaveLength(2000);
+    expect(startStroke(longSignature, { x: 0, y: 0 }).flat()).toHaveLength(2000);
   });
 });

@@ -6,7 +6,7 @@ function buildHistory(supplier, descriptions) {
   return buildInspection({ supplier, defects });
 }
 
-function suggest(query, history = [], inspection = buildHistory('Đồng Nai', [])) {
+function getSuggestions(query, history = [], inspection = buildHistory('Đồng Nai', [])) {
   return suggestDescriptions(createDescriptionIndex(inspection, [inspection, ...history]), query);
 }
 
@@ -14,7 +14,7 @@ describe('createDescriptionIndex', () => {
   it('orders the supplier, the inspection, other suppliers, then the built-in list', () => {
     const history = [buildHistory('Karur', ['Other']), buildHistory('dong nai', ['Supplier'])];
 
-    expect(suggest('', history, buildHistory('Đồng Nai', ['Own'])).slice(0, 4)).toEqual([
+    expect(getSuggestions('', history, buildHistory('Đồng Nai', ['Own'])).slice(0, 4)).toEqual([
       'Supplier',
       'Own',
       'Other',
@@ -28,17 +28,17 @@ describe('createDescriptionIndex', () => {
       buildHistory('A', ['Old', 'Frequent']),
     ];
 
-    expect(suggest('', history).slice(0, 3)).toEqual(['Frequent', 'Recent', 'Old']);
+    expect(getSuggestions('', history).slice(0, 3)).toEqual(['Frequent', 'Recent', 'Old']);
   });
 
   it('does not treat blank suppliers as one supplier', () => {
     const history = [buildHistory('Karur', ['Recent']), buildHistory('', ['Old'])];
 
-    expect(suggest('', history, buildHistory('', []))[0]).toBe('Recent');
+    expect(getSuggestions('', history, buildHistory('', []))[0]).toBe('Recent');
   });
 
   it("keeps only the user's spelling of a built-in description", () => {
-    expect(suggest('rim', [buildHistory('A', ['CHIP ON RIM'])])).toEqual(['CHIP ON RIM']);
+    expect(getSuggestions('rim', [buildHistory('A', ['CHIP ON RIM'])])).toEqual(['CHIP ON RIM']);
   });
 
   it('holds 1,000 own and 103 built-in descriptions when 20,000 are distinct', () => {
@@ -55,15 +55,15 @@ describe('createDescriptionIndex', () => {
 
 describe('suggestDescriptions', () => {
   it('returns 16 for an empty query', () => {
-    expect(suggest('')).toHaveLength(16);
+    expect(getSuggestions('')).toHaveLength(16);
   });
 
   it('matches every word in any order', () => {
-    expect(suggest('glaze pin')).toEqual(['Pinholes in glaze']);
+    expect(getSuggestions('glaze pin')).toEqual(['Pinholes in glaze']);
   });
 
   it('puts a word start before a match inside a word', () => {
-    expect(suggest('print')).toEqual(['Box print blurred', 'Logo misprinted']);
+    expect(getSuggestions('print')).toEqual(['Box print blurred', 'Logo misprinted']);
   });
 
   it.each([
@@ -71,10 +71,10 @@ describe('suggestDescriptions', () => {
     ['划痕', '外壳划痕 3 处'],
     ['(a+', 'Mark (A+B)'],
   ])('finds by "%s" the description "%s"', (query, description) => {
-    expect(suggest(query, [buildHistory('A', [description])])).toEqual([description]);
+    expect(getSuggestions(query, [buildHistory('A', [description])])).toEqual([description]);
   });
 
   it('leaves out the description that is already typed', () => {
-    expect(suggest('Scratch')).toEqual(['Scratch on screen']);
+    expect(getSuggestions('Scratch')).toEqual(['Scratch on screen']);
   });
 });

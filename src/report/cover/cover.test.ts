@@ -1,6 +1,10 @@
-import { buildDefect } from '../../../tests/builders/inspectionBuilders';
-import { buildChecks, buildPhotos } from '../../../tests/builders/reportBuilders';
-import { renderMarkup, renderText } from '../../../tests/support/reportText';
+import {
+  buildChecks,
+  buildDefect,
+  buildDefects,
+  buildPhotos,
+} from '../../../tests/builders/inspectionBuilders';
+import { renderReportMarkup, renderReportText } from '../../../tests/support/reportText';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { createBlankSignOffValues } from '../../domain/signOff/signOffForm';
 
@@ -8,11 +12,13 @@ describe('the identification', () => {
   it('names the replaced revision and its verdict', () => {
     const revision = { revision: 2, replaces: { revision: 1, verdict: 'reject' } } as const;
 
-    expect(renderText({}, { revision })).toContain('Revision 2, replaces revision 1 (Reject)');
+    expect(renderReportText({}, { revision })).toContain(
+      'Revision 2, replaces revision 1 (Reject)',
+    );
   });
 
   it('omits empty fields', () => {
-    expect(renderText({ supplier: '', reference: '' })).toContain(
+    expect(renderReportText({ supplier: '', reference: '' })).toContain(
       'Stoneware mugs Inspection date 11 Jan 2027 AQL verdict',
     );
   });
@@ -20,7 +26,7 @@ describe('the identification', () => {
   it('prints the inspector, company and contact from the settings', () => {
     const settings = { ...DEFAULT_SETTINGS, inspectorName: 'A', company: 'B', contact: 'C' };
 
-    expect(renderText({}, { settings })).toContain('Inspected by A, B Contact C');
+    expect(renderReportText({}, { settings })).toContain('Inspected by A, B Contact C');
   });
 
   it('prints the inspector who signed, not the one in the settings', () => {
@@ -30,7 +36,7 @@ describe('the identification', () => {
       signedAt: '2027-01-11T02:00:00.000Z',
     };
 
-    expect(renderText({ status: 'completed', signOff }, { settings })).toContain(
+    expect(renderReportText({ status: 'completed', signOff }, { settings })).toContain(
       'Inspected by Lead inspector',
     );
   });
@@ -38,7 +44,7 @@ describe('the identification', () => {
   it('scales the logo from the settings without distortion', () => {
     const logo = { dataUri: 'data:image/png;base64,AA==', width: 400, height: 200 };
 
-    expect(renderMarkup({}, { settings: { ...DEFAULT_SETTINGS, logo } })).toContain(
+    expect(renderReportMarkup({}, { settings: { ...DEFAULT_SETTINGS, logo } })).toContain(
       '<img width="80" height="40" alt="" src="data:image/png;base64,AA==" />',
     );
   });
@@ -53,7 +59,7 @@ describe('the identification', () => {
       failedCheckNames: [],
     };
 
-    expect(renderText({ earlierInspection })).toContain(
+    expect(renderReportText({ earlierInspection })).toContain(
       'Re-inspection of LM-270104-11AA, 4 Jan 2027 (Hold for buyer)',
     );
   });
@@ -61,13 +67,13 @@ describe('the identification', () => {
 
 describe('the verdict', () => {
   it('is printed with its reason when the inspection is completed', () => {
-    expect(renderText({ status: 'completed', defects: [buildDefect({ quantity: 6 })] })).toContain(
-      'REJECT 6 major found; the limit is 5.',
-    );
+    expect(
+      renderReportText({ status: 'completed', defects: [buildDefect({ quantity: 6 })] }),
+    ).toContain('REJECT 6 major found; the limit is 5.');
   });
 
   it('is pending on a draft, which says so when a class has reached Re', () => {
-    expect(renderText({ defects: [buildDefect({ quantity: 6 })] })).toContain(
+    expect(renderReportText({ defects: [buildDefect({ quantity: 6 })] })).toContain(
       'DRAFT – verdict pending Reject number already reached: 6 major found; the limit is 5.',
     );
   });
@@ -75,7 +81,7 @@ describe('the verdict', () => {
   it('carries a warning when a critical defect is not counted', () => {
     const defects = [buildDefect({ severity: 'critical' })];
 
-    expect(renderText({ status: 'completed', aqlCritical: 'none', defects })).toContain(
+    expect(renderReportText({ status: 'completed', aqlCritical: 'none', defects })).toContain(
       'within their limits. 1 critical defect was found but not counted',
     );
   });
@@ -83,7 +89,7 @@ describe('the verdict', () => {
   it('says that the next lot returns to normal when a count is in the gap', () => {
     const defects = [buildDefect({ quantity: 3 })];
 
-    expect(renderText({ status: 'completed', inspectionType: 'reduced', defects })).toContain(
+    expect(renderReportText({ status: 'completed', inspectionType: 'reduced', defects })).toContain(
       'the next lot returns to normal inspection',
     );
   });
@@ -93,11 +99,11 @@ describe('the summary of checks', () => {
   const checks = buildChecks({ packing: { result: 'fail' }, labels: { result: 'pass' } });
 
   it('is absent when no check is set', () => {
-    expect(renderText({})).not.toContain('Other checks');
+    expect(renderReportText({})).not.toContain('Other checks');
   });
 
   it('holds an accepted lot when a check failed', () => {
-    expect(renderText({ status: 'completed', checks })).toContain(
+    expect(renderReportText({ status: 'completed', checks })).toContain(
       'Other checks Hold for buyer Packing failed. 1 passed, 4 not checked.',
     );
   });
@@ -105,7 +111,7 @@ describe('the summary of checks', () => {
   it('names the failure without a hold when the lot is rejected', () => {
     const defects = [buildDefect({ severity: 'critical' })];
 
-    expect(renderText({ status: 'completed', checks, defects })).toContain(
+    expect(renderReportText({ status: 'completed', checks, defects })).toContain(
       'Other checks 1 failed Packing failed.',
     );
   });
@@ -116,7 +122,7 @@ describe('the summary of checks', () => {
       labels: { result: 'notApplicable' },
     });
 
-    expect(renderText({ checks: unfailedChecks })).toContain(
+    expect(renderReportText({ checks: unfailedChecks })).toContain(
       'None failed 1 passed, 0 failed, 4 not checked, 1 not applicable.',
     );
   });
@@ -124,29 +130,29 @@ describe('the summary of checks', () => {
 
 describe('the plan', () => {
   it('lists n, Ac, Re, the count and the result of a class', () => {
-    expect(renderText({ defects: [buildDefect({ quantity: 6 })] })).toContain(
+    expect(renderReportText({ defects: [buildDefect({ quantity: 6 })] })).toContain(
       'Major 2.5 80 5 6 6 ✕ Over limit',
     );
   });
 
   it('names the inspection type, lot, level and code letter', () => {
-    expect(renderText({ inspectionType: 'tightened', level: 'S4' })).toContain(
+    expect(renderReportText({ inspectionType: 'tightened', level: 'S4' })).toContain(
       'tightened inspection. Lot 1,000, level S-4, code letter F.',
     );
   });
 
   it('explains an arrow', () => {
-    expect(renderText({ lotSize: 60 })).toContain('arrow leads from E to plan F.');
+    expect(renderReportText({ lotSize: 60 })).toContain('arrow leads from E to plan F.');
   });
 
   it('says how many units to pull when the sample sizes differ', () => {
-    expect(renderText({ lotSize: 60 })).toContain(
+    expect(renderReportText({ lotSize: 60 })).toContain(
       'Pull 20 units. Count minor defects on the first 13.',
     );
   });
 
   it('notes 100% inspection', () => {
-    expect(renderText({ lotSize: 5, aqlMajor: '0.10' })).toContain(
+    expect(renderReportText({ lotSize: 5, aqlMajor: '0.10' })).toContain(
       '100% inspection of all 5 units',
     );
   });
@@ -161,7 +167,7 @@ describe('the defect table', () => {
       buildDefect({ description: 'Crack', quantity: 4 }),
     ];
 
-    expect(renderText({ defects })).toContain(
+    expect(renderReportText({ defects })).toContain(
       '1. Crack 4 5.0% 2. Chip 2 2.5% 3. Spot 4 5.0% 4. Dent 1 unclassified Not counted Total 0 6 4',
     );
   });
@@ -169,25 +175,25 @@ describe('the defect table', () => {
   it("computes the share from the class's own sample size", () => {
     const defects = [buildDefect({ severity: 'minor' })];
 
-    expect(renderText({ lotSize: 60, defects })).toContain('1. Chip on rim 1 7.7%');
+    expect(renderReportText({ lotSize: 60, defects })).toContain('1. Chip on rim 1 7.7%');
   });
 
   it('gives defects per hundred units when the AQL is above 10', () => {
     const defects = [buildDefect({ severity: 'minor', quantity: 40 })];
 
-    expect(renderText({ aqlMinor: '65', defects })).toContain('40 200 per 100');
+    expect(renderReportText({ aqlMinor: '65', defects })).toContain('40 200 per 100');
   });
 
   it('marks a defect as not counted when its class is not inspected', () => {
-    expect(renderText({ aqlMajor: 'none', defects: [buildDefect()] })).toContain(
+    expect(renderReportText({ aqlMajor: 'none', defects: [buildDefect()] })).toContain(
       '1. Chip on rim 1 Not counted',
     );
   });
 
   it('names the severity in each row when it may continue on another page', () => {
-    const defects = Array.from({ length: 30 }, () => buildDefect());
+    const defects = buildDefects(30);
 
-    expect(renderText({ defects })).toContain('30. Chip on rim 1 major 1.3%');
+    expect(renderReportText({ defects })).toContain('30. Chip on rim 1 major 1.3%');
   });
 });
 
@@ -195,17 +201,21 @@ describe('the order of sections', () => {
   const remarks = 'Three cartons are crushed.';
 
   it('ends with the remarks when everything fits on page 1', () => {
-    expect(renderText({ remarks, defects: [buildDefect()] })).toMatch(/Defects found.*Remarks/);
+    expect(renderReportText({ remarks, defects: [buildDefect()] })).toMatch(
+      /Defects found.*Remarks/,
+    );
   });
 
   it('has the remarks before a long defect table', () => {
-    const defects = Array.from({ length: 30 }, () => buildDefect());
+    const defects = buildDefects(30);
 
-    expect(renderText({ remarks, defects })).toMatch(/Remarks.*Defects found/);
+    expect(renderReportText({ remarks, defects })).toMatch(/Remarks.*Defects found/);
   });
 
   it('keeps a short identification first when the remarks run past page 1', () => {
-    expect(renderText({ remarks: 'Line\n'.repeat(100) })).toMatch(/Supplier.*AQL verdict.*Remarks/);
+    expect(renderReportText({ remarks: 'Line\n'.repeat(100) })).toMatch(
+      /Supplier.*AQL verdict.*Remarks/,
+    );
   });
 
   it('has the verdict and remarks before a long identification', () => {
@@ -218,7 +228,7 @@ describe('the order of sections', () => {
       factoryLocation: text,
     };
 
-    expect(renderText({ ...header, remarks, generalPhotos: buildPhotos(1) })).toMatch(
+    expect(renderReportText({ ...header, remarks, generalPhotos: buildPhotos(1) })).toMatch(
       /AQL verdict.*Remarks.*Identification/,
     );
   });

@@ -1,16 +1,21 @@
-import { buildDefect, buildPhoto } from '../../../tests/builders/inspectionBuilders';
-import { buildChecks, buildPhotos } from '../../../tests/builders/reportBuilders';
-import { renderMarkup, renderText } from '../../../tests/support/reportText';
+import {
+  buildChecks,
+  buildDefect,
+  buildDefects,
+  buildPhoto,
+  buildPhotos,
+} from '../../../tests/builders/inspectionBuilders';
+import { renderReportMarkup, renderReportText } from '../../../tests/support/reportText';
 
 describe('the evidence', () => {
   it('has no section when none is used', () => {
-    expect(renderText({ defects: [buildDefect()] })).toMatch(/Total 0 1 0$/);
+    expect(renderReportText({ defects: [buildDefect()] })).toMatch(/Total 0 1 0$/);
   });
 
   it('says that a defect has no evidence when another has some', () => {
     const defects = [buildDefect({ notes: 'Carton 17' }), buildDefect({ description: 'Crack' })];
 
-    expect(renderText({ defects })).toContain(
+    expect(renderReportText({ defects })).toContain(
       '1. Chip on rim Major 1 unit Carton 17 2. Crack Major 1 unit No notes or photos.',
     );
   });
@@ -18,16 +23,16 @@ describe('the evidence', () => {
 
 describe('photos', () => {
   it('prints 4 photos and notes 2 more when a defect has 6', () => {
-    const markup = renderMarkup({ defects: [buildDefect({ photos: buildPhotos(6) })] });
+    const markup = renderReportMarkup({ defects: [buildDefect({ photos: buildPhotos(6) })] });
 
     expect(markup.match(/<img /g)).toHaveLength(4);
     expect(markup).toContain('2 more photos not shown');
   });
 
   it('says that fewer are printed when there are more than 400', () => {
-    const defects = Array.from({ length: 101 }, () => buildDefect({ photos: buildPhotos(4) }));
+    const defects = buildDefects(101, 4);
 
-    expect(renderText({ defects })).toContain(
+    expect(renderReportText({ defects })).toContain(
       'This inspection has 404 photos. To keep the file small enough to send, at most 3 photos',
     );
   });
@@ -35,7 +40,7 @@ describe('photos', () => {
   it('captions a gallery photo as imported, with its UTC offset', () => {
     const generalPhotos = [buildPhoto({ source: 'gallery', caption: 'Stack' })];
 
-    expect(renderText({ generalPhotos })).toMatch(
+    expect(renderReportText({ generalPhotos })).toMatch(
       /Stack G1 · imported 1[01] Jan 2027 \d\d:\d\d UTC[+-]\d\d:\d\d/,
     );
   });
@@ -43,7 +48,7 @@ describe('photos', () => {
   it('prints a placeholder when a photo has no data URI', () => {
     const defects = [buildDefect({ photos: buildPhotos(1) })];
 
-    expect(renderText({ defects }, { photoDataUris: new Map() })).toContain('Photo missing');
+    expect(renderReportText({ defects }, { photoDataUris: new Map() })).toContain('Photo missing');
   });
 
   it.each([
@@ -53,7 +58,7 @@ describe('photos', () => {
     const arrow = { kind: 'arrow', start: { x: 0, y: 0 }, end: { x: 0.5, y: 0.25 } } as const;
     const photos = [buildPhoto({ width, height, annotations: [arrow] })];
 
-    const markup = renderMarkup({ defects: [buildDefect({ photos })] }).replace(/\s+/g, ' ');
+    const markup = renderReportMarkup({ defects: [buildDefect({ photos })] }).replace(/\s+/g, ' ');
 
     expect(markup).toContain(`<img style="${box}"`);
     expect(markup).toContain(`style="${box}" viewBox="0 0 ${width} ${height}"`);
@@ -65,7 +70,7 @@ describe('checks', () => {
   it('lists the unchecked ones when another is set', () => {
     const checks = buildChecks({ packing: { result: 'fail', note: 'Crushed' } });
 
-    expect(renderText({ checks })).toContain(
+    expect(renderReportText({ checks })).toContain(
       'C4. Labels and barcodes Not checked C5. Packing ✕ Fail Crushed',
     );
   });
@@ -75,14 +80,14 @@ describe('checks', () => {
       quantity: { quantities: { ordered: 3200, made: null, packed: 0 } },
     });
 
-    expect(renderText({ checks })).toContain('Quantity 3,200 ordered · 0 packed');
+    expect(renderReportText({ checks })).toContain('Quantity 3,200 ordered · 0 packed');
   });
 
   it('flags only the readings outside tolerance', () => {
     const band = { nominal: '350', lowerTolerance: '5', upperTolerance: '5', unit: 'ml' };
     const measurement = { ...band, readings: ['355', '355.1'] };
 
-    expect(renderText({ checks: buildChecks({ labels: { measurement } }) })).toContain(
+    expect(renderReportText({ checks: buildChecks({ labels: { measurement } }) })).toContain(
       'Specification: 350 ± 5 ml. 2 readings, 1 outside tolerance (✕). 355 ✕ 355.1',
     );
   });
@@ -103,13 +108,13 @@ describe('cartons', () => {
     [2, '3 of 9 cartons selected, 2 opened.'],
     [3, '3 of 9 cartons opened.'],
   ])('reports %i opened cartons on the cover', (openedCount, expectedText) => {
-    expect(renderText({ cartonSample: buildCartonSample(openedCount) })).toContain(
+    expect(renderReportText({ cartonSample: buildCartonSample(openedCount) })).toContain(
       `code letter J. ${expectedText}`,
     );
   });
 
   it('lists the numbers and discloses a replacement', () => {
-    expect(renderText({ cartonSample: buildCartonSample(2) })).toContain(
+    expect(renderReportText({ cartonSample: buildCartonSample(2) })).toContain(
       'except these chosen by hand: 5 instead of 4. ✓ 2 ✓ 5 7',
     );
   });
@@ -124,12 +129,12 @@ describe('the sign-off', () => {
   };
 
   it('prints the comment, the names and who did not sign', () => {
-    expect(renderText({ signOff })).toContain(
+    expect(renderReportText({ signOff })).toContain(
       'Factory comment We will repack. A Inspector Not signed B Factory representative',
     );
   });
 
   it('draws a signature', () => {
-    expect(renderMarkup({ signOff })).toContain('<path d="M300.0 150.0 l0.1 0" />');
+    expect(renderReportMarkup({ signOff })).toContain('<path d="M300.0 150.0 l0.1 0" />');
   });
 });

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPhoto } from '../../../tests/builders/inspectionBuilders';
+import { getPhotoFilePaths } from '../../../tests/support/deviceFiles';
 import {
   addPhoto,
   enterText,
-  getPhotoFilePaths,
   getStoredInspections,
   openMugsSection,
   pressInDialog,

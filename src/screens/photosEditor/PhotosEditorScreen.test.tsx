@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildInspection, buildPhoto } from '../../../tests/builders/inspectionBuilders';
 import { flushBackgroundWork, launchSeededStore } from '../../../tests/store/storeHarness';
+import { getPhotoFilePaths } from '../../../tests/support/deviceFiles';
 import {
   addPhoto,
   deletePhoto,
   enterText,
-  getPhotoFilePaths,
   getStoredInspections,
   openMugsSection,
   pressInDialog,

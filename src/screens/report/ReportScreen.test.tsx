@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPhotos, buildReportExport } from '../../../tests/builders/reportBuilders';
+import { buildPhotos } from '../../../tests/builders/inspectionBuilders';
+import { buildReportExport } from '../../../tests/builders/reportBuilders';
 import { exportReport, openMugs } from '../../../tests/support/inspectorSteps';
 import { findDialog, flushUpdates } from '../../../tests/support/renderApp';
 

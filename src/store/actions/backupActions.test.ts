@@ -2,13 +2,13 @@ import { execFileSync } from 'node:child_process';
 
 import { unpackTar } from 'modern-tar';
 
-import { createFakeImage } from '../../../dev/fakes/fakeImage';
-import { buildInspection, buildPhoto } from '../../../tests/builders/inspectionBuilders';
+import { buildInspection } from '../../../tests/builders/inspectionBuilders';
 import {
   buildFullInspection,
   createBackupBytes,
   getMd5,
   launchBackedUpStore,
+  launchWithPhoto,
   readJsonEntry,
 } from '../../../tests/store/backupHarness';
 import {
@@ -17,22 +17,11 @@ import {
   launchSeededStore,
   launchStore,
 } from '../../../tests/store/storeHarness';
+import { getCachedFilePaths } from '../../../tests/support/deviceFiles';
 import { getFilePaths } from '../../domain/inspection/inspection';
 import { createAppStore } from '../createAppStore';
 
 const EVERYTHING = { kind: 'everything' };
-
-function listCachedPaths({ device }) {
-  return device.listFilePaths(device.cacheDirectoryUri);
-}
-
-async function launchWithPhoto(byteCount) {
-  const photo = buildPhoto();
-  const store = await launchSeededStore([buildInspection({ generalPhotos: [photo] })]);
-  const { device } = store;
-  device.writeFile(device.documentDirectoryUri + photo.filePath, createFakeImage({}, byteCount));
-  return store;
-}
 
 describe('createBackup', () => {
   it('writes an archive that the system tar lists', async () => {
@@ -108,7 +97,7 @@ describe('createBackup', () => {
     expect(file).toMatchObject({ inspectionCount: 1, missingFileCount: 1, unreadableCount: 1 });
   });
 
-  it('refuses before writing when free space is short', async () => {
+  it('refuses before writing when free space is insufficient', async () => {
     const store = await launchWithPhoto(2_000_000);
     store.device.availableByteCount = 11_000_000;
     store.device.failCalls(({ method }) => method === 'openWriter' || method === 'writeBytes');
@@ -127,7 +116,7 @@ describe('createBackup', () => {
     const { failure } = await store.actions.createBackup(EVERYTHING);
 
     expect(failure).toEqual({ reason: 'storageFull', missingByteCount: null });
-    expect(listCachedPaths(store)).toEqual([]);
+    expect(getCachedFilePaths(store)).toEqual([]);
   });
 
   it('fails and leaves no file when a photo cannot be read', async () => {
@@ -137,7 +126,7 @@ describe('createBackup', () => {
     const { failure } = await store.actions.createBackup(EVERYTHING);
 
     expect(failure).toEqual({ reason: 'failed' });
-    expect(listCachedPaths(store)).toEqual([]);
+    expect(getCachedFilePaths(store)).toEqual([]);
   });
 
   it('stops within a chunk and leaves no file when cancelled', async () => {
@@ -154,7 +143,7 @@ describe('createBackup', () => {
 
     expect(result).toEqual({ status: 'cancelled' });
     expect(photoReadCount).toBe(1);
-    expect(listCachedPaths(store)).toEqual([]);
+    expect(getCachedFilePaths(store)).toEqual([]);
   });
 
   it('stops reading ahead while a write to the archive is pending', async () => {
@@ -183,13 +172,13 @@ describe('createBackup', () => {
 
     await source.actions.createBackup(EVERYTHING);
 
-    expect(listCachedPaths(source)).toEqual([expect.stringMatching(/2027-02-0\d\.tar$/)]);
+    expect(getCachedFilePaths(source)).toEqual([expect.stringMatching(/2027-02-0\d\.tar$/)]);
   });
 
   it('has its file deleted by the next launch', async () => {
     const { source } = await launchBackedUpStore();
 
-    expect(listCachedPaths(await source.relaunch())).toEqual([]);
+    expect(getCachedFilePaths(await source.relaunch())).toEqual([]);
   });
 });
 

@@ -59,3 +59,26 @@ describe('saveSignOffEditor', () => {
     expect(await actions.saveSignOffEditor(signedValues)).toBe('unclassifiedDefects');
   });
 });
+
+describe('completeInspection', () => {
+  it('refuses while a defect is unclassified', async () => {
+    const inspection = buildInspection({ defects: [buildDefect({ severity: null })] });
+    const { actions } = await launchSeededStore([inspection]);
+
+    expect(await actions.completeInspection(inspection.id)).toBe('unclassifiedDefects');
+  });
+});
+
+describe('reopenInspection', () => {
+  it('removes the sign-off', async () => {
+    const signer = { name: 'Inspector', signature: [[{ x: 0.5, y: 0.5 }]] };
+    const signedAt = '2027-01-11T02:00:00.000Z';
+    const signOff = { inspector: signer, factory: signer, factoryComment: '', signedAt };
+    const inspection = buildInspection({ status: 'completed', signOff });
+    const { actions, getState } = await launchSeededStore([inspection]);
+
+    await actions.reopenInspection(inspection.id);
+
+    expect(getState().inspections[0]).toMatchObject({ status: 'draft', signOff: null });
+  });
+});

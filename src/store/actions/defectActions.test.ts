@@ -1,22 +1,19 @@
 import {
   buildDefect,
+  buildDefects,
   buildInspection,
   buildPhoto,
 } from '../../../tests/builders/inspectionBuilders';
-import {
-  flushBackgroundWork,
-  launchSeededStore,
-  getPhotoFilePaths,
-} from '../../../tests/store/storeHarness';
-
-const FIELDS = { severity: 'major', description: 'Chip on rim', quantity: 1, notes: '' };
+import { DEFECT_FIELDS, openBlankDefect } from '../../../tests/store/editorHarness';
+import { flushBackgroundWork, launchSeededStore } from '../../../tests/store/storeHarness';
+import { getPhotoFilePaths } from '../../../tests/support/deviceFiles';
 
 async function launchWithDefects(defects, overrides = {}) {
   const inspection = buildInspection({ defects, ...overrides });
   return { ...(await launchSeededStore([inspection])), inspectionId: inspection.id };
 }
 
-async function getStoredDefects({ relaunch }) {
+async function getDefectsAfterRelaunch({ relaunch }) {
   await flushBackgroundWork();
   return (await relaunch()).getState().inspections[0].defects;
 }
@@ -49,6 +46,16 @@ describe('openDefectEditor', () => {
   });
 });
 
+describe('saveDefectEditor', () => {
+  it('refuses a 301st defect and keeps the form open', async () => {
+    const defects = buildDefects(300);
+    const { actions, getState } = await openBlankDefect({ defects });
+
+    expect(await actions.saveDefectEditor(DEFECT_FIELDS)).toBe('defectLimit');
+    expect(getState().editor).not.toBeNull();
+  });
+});
+
 describe('mergeDefectEditor', () => {
   it('includes a photo that is still being imported', async () => {
     const target = buildDefect({ photos: [buildPhoto()] });
@@ -56,9 +63,9 @@ describe('mergeDefectEditor', () => {
     store.actions.openDefectEditor(store.inspectionId);
     await store.actions.pickEditorPhotos('camera');
 
-    await store.actions.mergeDefectEditor(FIELDS, target.id);
+    await store.actions.mergeDefectEditor(DEFECT_FIELDS, target.id);
 
-    expect(await getStoredDefects(store)).toMatchObject([{ quantity: 2, photos: [{}, {}] }]);
+    expect(await getDefectsAfterRelaunch(store)).toMatchObject([{ quantity: 2, photos: [{}, {}] }]);
   });
 
   it("keeps the files of a saved defect's photos", async () => {
@@ -67,7 +74,7 @@ describe('mergeDefectEditor', () => {
     const { actions, device, inspectionId } = await launchWithDefects([target, source]);
     actions.openDefectEditor(inspectionId, source.id);
 
-    await actions.mergeDefectEditor(FIELDS, target.id);
+    await actions.mergeDefectEditor(DEFECT_FIELDS, target.id);
     await flushBackgroundWork();
 
     expect(device.listFilePaths()).toEqual([photo.filePath]);
@@ -78,9 +85,9 @@ describe('mergeDefectEditor', () => {
     const store = await launchWithDefects([target]);
     store.actions.openDefectEditor(store.inspectionId);
 
-    await Promise.all([1, 2].map(() => store.actions.mergeDefectEditor(FIELDS, target.id)));
+    await Promise.all([1, 2].map(() => store.actions.mergeDefectEditor(DEFECT_FIELDS, target.id)));
 
-    expect(await getStoredDefects(store)).toMatchObject([{ quantity: 2 }]);
+    expect(await getDefectsAfterRelaunch(store)).toMatchObject([{ quantity: 2 }]);
   });
 });
 
@@ -120,7 +127,7 @@ describe('changeDefectQuantity', () => {
       void store.actions.changeDefectQuantity(store.inspectionId, defect.id, delta);
     }
 
-    expect(await getStoredDefects(store)).toMatchObject([{ quantity: 3 }]);
+    expect(await getDefectsAfterRelaunch(store)).toMatchObject([{ quantity: 3 }]);
   });
 
   it('refuses when the inspection is completed', async () => {
@@ -136,7 +143,7 @@ describe('a defect with an unfinished form', () => {
     const defect = buildDefect({ quantity: 3 });
     const store = await launchWithDefects([defect]);
     store.actions.openDefectEditor(store.inspectionId, defect.id);
-    store.actions.setEditorValues(store.getState().editor.id, { ...FIELDS, quantity: '5' });
+    store.actions.setEditorValues(store.getState().editor.id, { ...DEFECT_FIELDS, quantity: '5' });
     store.actions.suspendEditor();
     return { ...store, defectId: defect.id };
   }
@@ -154,6 +161,8 @@ describe('a defect with an unfinished form', () => {
     const { actions, inspectionId, defectId } = await launchWithUnfinishedForm();
     actions.openDefectEditor(inspectionId);
 
-    expect(await actions.mergeDefectEditor(FIELDS, defectId)).toBe('defectHasUnfinishedForm');
+    expect(await actions.mergeDefectEditor(DEFECT_FIELDS, defectId)).toBe(
+      'defectHasUnfinishedForm',
+    );
   });
 });

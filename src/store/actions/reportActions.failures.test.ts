@@ -1,4 +1,4 @@
-import { buildPhotos } from '../../../tests/builders/reportBuilders';
+import { buildPhotos } from '../../../tests/builders/inspectionBuilders';
 import { launchReportStore } from '../../../tests/store/reportHarness';
 import { flushBackgroundWork } from '../../../tests/store/storeHarness';
 

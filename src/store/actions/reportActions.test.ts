@@ -1,7 +1,7 @@
-import { buildDefect } from '../../../tests/builders/inspectionBuilders';
-import { buildPhotos } from '../../../tests/builders/reportBuilders';
+import { buildDefect, buildPhotos } from '../../../tests/builders/inspectionBuilders';
 import { launchReportStore } from '../../../tests/store/reportHarness';
 import { flushBackgroundWork } from '../../../tests/store/storeHarness';
+import { getCachedFilePaths } from '../../../tests/support/deviceFiles';
 
 describe('exportReport', () => {
   it('stores the file and a row with its page count and size', async () => {
@@ -16,11 +16,11 @@ describe('exportReport', () => {
   });
 
   it('leaves no file in the cache', async () => {
-    const { exportReport, listCachedPaths } = await launchReportStore();
+    const { device, exportReport } = await launchReportStore();
 
     await exportReport();
 
-    expect(listCachedPaths()).toEqual([]);
+    expect(getCachedFilePaths({ device })).toEqual([]);
   });
 
   it('prints on the paper size from the settings', async () => {

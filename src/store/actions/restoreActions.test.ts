@@ -14,16 +14,13 @@ import {
 import {
   createSeededServices,
   flushBackgroundWork,
+  launchFreshInstall,
   launchSeededStore,
   launchStore,
 } from '../../../tests/store/storeHarness';
 import { getHtmlText } from '../../../tests/support/reportText';
 import { getFilePaths } from '../../domain/inspection/inspection';
 import { createAppStore } from '../createAppStore';
-
-function launchFreshInstall() {
-  return launchStore(createFakeServices());
-}
 
 function getDigests(store, inspection) {
   const digests = getFileDigests(store);
@@ -117,7 +114,7 @@ describe('openBackup', () => {
     expect(getDeviceSnapshot(store).cachedPaths).toEqual([]);
   });
 
-  it('refuses before extracting photos when free space is short', async () => {
+  it('refuses before extracting photos when free space is insufficient', async () => {
     const { bytes } = await launchBackedUpStore();
     const store = await launchFreshInstall();
     store.device.availableByteCount = 5_000_000;
@@ -219,7 +216,7 @@ describe('restoreBackup', () => {
     expect(preview).toMatchObject({ additions: [], conflicts: [], presentCount: 1 });
   });
 
-  it('puts back a photo that an identical record has lost', async () => {
+  it('restores a photo that an identical record has lost', async () => {
     const { source: store, bytes, inspections } = await launchBackedUpStore();
     const expectedDigests = getFileDigests(store);
     const { device } = store;

@@ -14,9 +14,9 @@ describe('openDraftEditor', () => {
   });
 
   it.each([
-    ['the same check', 0, 1],
-    ['the check of that id in another inspection', 1, 0],
-  ])('counts the photos of an unfinished form when opening %s', async (_, index, expectedCount) => {
+    ['resumes the unfinished form of the same check', 0, 1],
+    ['opens a new form for the check of that id in another inspection', 1, 0],
+  ])('%s', async (_, index, expectedCount) => {
     const inspections = [buildInspection(), buildInspection()];
     const { actions, getState } = await launchSeededStore(inspections);
     actions.openCheckEditor(inspections[0].id, 'packing');

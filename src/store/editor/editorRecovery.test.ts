@@ -1,9 +1,8 @@
 import { createFakeImage } from '../../../dev/fakes/fakeImage';
 import { buildDefect, buildInspection } from '../../../tests/builders/inspectionBuilders';
+import { addPhoto, DEFECT_FIELDS, openBlankDefect } from '../../../tests/store/editorHarness';
 import { flushBackgroundWork, launchSeededStore } from '../../../tests/store/storeHarness';
 import { createBlankSignOffValues } from '../../domain/signOff/signOffForm';
-
-const FIELDS = { severity: 'major', description: 'Dent', quantity: 1, notes: '' };
 
 jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
 
@@ -19,18 +18,76 @@ async function launchWithDefect() {
 
 async function openDefectAndAddPhoto({ actions, inspectionId }, defectId?) {
   actions.openDefectEditor(inspectionId, defectId);
-  await actions.pickEditorPhotos('camera');
-  await flushBackgroundWork();
+  await addPhoto({ actions });
 }
+
+describe('the snapshot of a form', () => {
+  it('persists the form 400 ms after typing stops', async () => {
+    const store = await openBlankDefect();
+    const { id, form } = store.getState().editor;
+
+    store.actions.setEditorValues(id, { ...form.values, description: 'Den' });
+    jest.advanceTimersByTime(400);
+    await flushBackgroundWork();
+
+    const { getState } = await store.relaunch();
+    expect(getState().editor.form.values.description).toBe('Den');
+  });
+
+  it('persists the form before Settings opens', async () => {
+    const store = await openBlankDefect();
+
+    await store.actions.openAppSettings();
+
+    const { getState } = await store.relaunch();
+    expect(getState().editor.form.kind).toBe('defect');
+  });
+
+  it('does not reopen a saved form whose snapshot could not be removed', async () => {
+    const store = await openBlankDefect();
+    await addPhoto(store);
+    const stopFailing = store.device.failCalls(({ method }) => method === 'removeItem');
+
+    await store.actions.saveDefectEditor(DEFECT_FIELDS);
+    await flushBackgroundWork();
+    stopFailing();
+
+    const { getState } = await store.relaunch();
+    expect(getState().editor).toBeNull();
+    expect(getState().inspections[0].defects).toHaveLength(1);
+  });
+
+  it('reopens a form with its photo when its save never reached storage', async () => {
+    const store = await openBlankDefect();
+    await addPhoto(store);
+    store.device.rejectsStorageWrites = true;
+
+    await store.actions.saveDefectEditor(DEFECT_FIELDS);
+    store.device.rejectsStorageWrites = false;
+
+    const { getState, device } = await store.relaunch();
+    expect(device.listFilePaths()).toEqual([getState().editor.photos[0].filePath]);
+  });
+
+  it('moves the photos of a form to recovery when its inspection is not in storage', async () => {
+    const store = await openBlankDefect();
+    await addPhoto(store);
+    store.device.storedValues.delete(`inspection:${store.getState().editor.inspectionId}`);
+
+    const { getState } = await store.relaunch();
+
+    expect(getState().recoveredFileNames).toHaveLength(1);
+  });
+});
 
 describe('a kill after record writes failed', () => {
   it('recovers only the newer form when one defect was saved twice', async () => {
     const store = await launchWithDefect();
     const stopFailing = store.device.failCalls(isRecordWrite);
     await openDefectAndAddPhoto(store, store.defectId);
-    await store.actions.saveDefectEditor(FIELDS);
+    await store.actions.saveDefectEditor(DEFECT_FIELDS);
     await openDefectAndAddPhoto(store, store.defectId);
-    await store.actions.saveDefectEditor(FIELDS);
+    await store.actions.saveDefectEditor(DEFECT_FIELDS);
     stopFailing();
 
     const { getState } = await store.relaunch();
@@ -43,7 +100,7 @@ describe('a kill after record writes failed', () => {
     const store = await launchWithDefect();
     const stopFailing = store.device.failCalls(isRecordWrite);
     await openDefectAndAddPhoto(store, store.defectId);
-    await store.actions.saveDefectEditor(FIELDS);
+    await store.actions.saveDefectEditor(DEFECT_FIELDS);
     store.actions.openDefectEditor(store.inspectionId, store.defectId);
     store.actions.updateEditorPhotos(() => []);
     await store.actions.handleBackground();
@@ -77,7 +134,7 @@ describe('a kill after record writes failed', () => {
     const store = await launchWithDefect();
     store.device.rejectsStorageWrites = true;
     await openDefectAndAddPhoto(store);
-    await store.actions.saveDefectEditor(FIELDS);
+    await store.actions.saveDefectEditor(DEFECT_FIELDS);
     await flushBackgroundWork();
     store.device.rejectsStorageWrites = false;
 

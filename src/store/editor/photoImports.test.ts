@@ -1,22 +1,14 @@
 import { createFakeImage } from '../../../dev/fakes/fakeImage';
 import { buildInspection, buildPhoto } from '../../../tests/builders/inspectionBuilders';
+import {
+  addPhoto,
+  DEFECT_FIELDS,
+  isResizeCall,
+  openBlankDefect,
+} from '../../../tests/store/editorHarness';
 import { flushBackgroundWork, launchSeededStore } from '../../../tests/store/storeHarness';
 
-const FIELDS = { severity: 'major', description: 'Dent', quantity: 1, notes: '' };
-
 jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-
-async function openBlankDefect() {
-  const inspection = buildInspection();
-  const store = await launchSeededStore([inspection]);
-  store.actions.openDefectEditor(inspection.id);
-  return store;
-}
-
-async function addPhoto({ actions }) {
-  await actions.pickEditorPhotos('camera');
-  await flushBackgroundWork();
-}
 
 /** Opens the gallery, and returns a function that delivers its result. */
 async function startSlowPick({ actions, services }) {
@@ -34,12 +26,105 @@ async function startSlowPick({ actions, services }) {
   };
 }
 
+describe('importing a photo', () => {
+  it('imports a photo after a kill during its resize', async () => {
+    const store = await openBlankDefect();
+    const finishResize = store.device.deferCalls(isResizeCall);
+    await addPhoto(store);
+    store.services.kill();
+    finishResize();
+
+    const { getState } = await store.relaunch();
+
+    expect(getState().editor.photos).toHaveLength(1);
+  });
+
+  it('adds a photo on retry once there is space', async () => {
+    const store = await openBlankDefect();
+    store.device.truncatesImages = true;
+    await addPhoto(store);
+
+    store.device.truncatesImages = false;
+    store.actions.retryFailedImages();
+    await flushBackgroundWork();
+
+    expect(store.getState().editor).toMatchObject({ photos: [{}], photoProblem: null });
+  });
+
+  it('leaves no file when the form is discarded during a resize', async () => {
+    const store = await openBlankDefect();
+    const finishResize = store.device.deferCalls(isResizeCall);
+    await addPhoto(store);
+
+    store.actions.discardEditor();
+    finishResize();
+    await flushBackgroundWork();
+
+    expect([...store.device.files.keys()]).toEqual([]);
+  });
+
+  it('keeps 10 photos when the picker returns 12', async () => {
+    const store = await openBlankDefect();
+    store.device.pickerResults.push(Array.from({ length: 12 }, () => createFakeImage()));
+
+    await addPhoto(store, 'gallery');
+
+    expect(store.getState().editor.photos).toHaveLength(10);
+    expect(store.getState().editor.photoProblem).toBe('limitExceeded');
+  });
+
+  it('keeps only the stored photo and its rendition, not the picked copy', async () => {
+    const store = await openBlankDefect();
+
+    await addPhoto(store);
+
+    const { id } = store.getState().editor.photos[0];
+    expect([...store.device.files.keys()].sort()).toEqual([
+      `file:///container/Caches/renditions/standard-${id}.jpg`,
+      `file:///container/Documents/photos/${id}.jpg`,
+    ]);
+  });
+
+  it('recovers a photo after a kill when the snapshot that lists it was not written', async () => {
+    const store = await openBlankDefect();
+    const finishResize = store.device.deferCalls(isResizeCall);
+    await addPhoto(store);
+    store.device.rejectsStorageWrites = true;
+    finishResize();
+    await flushBackgroundWork();
+    store.device.rejectsStorageWrites = false;
+
+    const { getState } = await store.relaunch();
+
+    expect(getState().editor).toMatchObject({ photos: [{}], failedImages: [] });
+  });
+
+  it('keeps a pending camera result for a retry when a failed photo takes the last slot', async () => {
+    const store = await openBlankDefect();
+    store.device.pickerResults.push(Array.from({ length: 9 }, () => createFakeImage()));
+    await addPhoto(store, 'gallery');
+    store.device.truncatesImages = true;
+    await addPhoto(store);
+    store.device.truncatesImages = false;
+    store.device.pickerResults.push({ pending: [createFakeImage()] });
+    void addPhoto(store);
+    await flushBackgroundWork();
+
+    const { actions, getState } = await store.relaunch();
+    actions.updateEditorPhotos((photos) => photos.slice(1));
+    actions.retryFailedImages();
+    await flushBackgroundWork();
+
+    expect(getState().editor.photos).toHaveLength(10);
+  });
+});
+
 describe('a picker that has not returned yet', () => {
   it('adds its photo to the defect when Save is tapped meanwhile', async () => {
     const store = await openBlankDefect();
     const finishPick = await startSlowPick(store);
 
-    void store.actions.saveDefectEditor(FIELDS);
+    void store.actions.saveDefectEditor(DEFECT_FIELDS);
     await flushBackgroundWork();
     await finishPick();
 
@@ -76,72 +161,6 @@ describe('a picker that has not returned yet', () => {
 
     expect(store.actions.resumeEditor(id)).toBe(false);
   });
-});
-
-it('does not open the camera when its form is discarded first', async () => {
-  const { actions, device } = await openBlankDefect();
-
-  const result = actions.pickEditorPhotos('camera');
-  actions.discardEditor();
-  await result;
-
-  expect(device.pickerRequests).toEqual([]);
-});
-
-it('refuses a save when the form changes while Save waits for a photo', async () => {
-  const store = await openBlankDefect();
-  const { id, form } = store.getState().editor;
-  const finishResize = store.device.deferCalls(({ method }) => method === 'resizeImage');
-  await addPhoto(store);
-
-  const result = store.actions.saveDefectEditor(FIELDS);
-  store.actions.setEditorValues(id, { ...form.values, quantity: '6' });
-  finishResize();
-
-  expect(await result).toBe('changedWhileSaving');
-  expect(store.getState().editor.form.values.quantity).toBe('6');
-});
-
-it('stays open on Save when a photo failed earlier', async () => {
-  const store = await openBlankDefect();
-  store.device.truncatesImages = true;
-  await addPhoto(store);
-
-  expect(await store.actions.saveDefectEditor(FIELDS)).toBe('photoFailed');
-});
-
-it('recovers a photo after a kill when the snapshot that lists it was not written', async () => {
-  const store = await openBlankDefect();
-  const finishResize = store.device.deferCalls(({ method }) => method === 'resizeImage');
-  await addPhoto(store);
-  store.device.rejectsStorageWrites = true;
-  finishResize();
-  await flushBackgroundWork();
-  store.device.rejectsStorageWrites = false;
-
-  const { getState } = await store.relaunch();
-
-  expect(getState().editor).toMatchObject({ photos: [{}], failedImages: [] });
-});
-
-it('keeps a pending camera result for a retry when a failed photo takes the last slot', async () => {
-  const store = await openBlankDefect();
-  store.device.pickerResults.push(Array.from({ length: 9 }, () => createFakeImage()));
-  await store.actions.pickEditorPhotos('gallery');
-  await flushBackgroundWork();
-  store.device.truncatesImages = true;
-  await addPhoto(store);
-  store.device.truncatesImages = false;
-  store.device.pickerResults.push({ pending: [createFakeImage()] });
-  void addPhoto(store);
-  await flushBackgroundWork();
-
-  const { actions, getState } = await store.relaunch();
-  actions.updateEditorPhotos((photos) => photos.slice(1));
-  actions.retryFailedImages();
-  await flushBackgroundWork();
-
-  expect(getState().editor.photos).toHaveLength(10);
 });
 
 describe('a cleared cache', () => {
