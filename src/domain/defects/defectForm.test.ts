@@ -35,7 +35,7 @@ describe('defectFieldsSchema', () => {
     ['Shorten this to 2,000 characters or fewer', { notes: 'a'.repeat(2001) }],
     ['Enter a whole number from 1 to 999', { quantity: '0' }],
     ['Enter a whole number from 1 to 999', { quantity: '1000' }],
-  ])('reports "%s" for invalid input (%#)', (expectedMessage, overrides) => {
+  ])('reports "%s" when a field is outside its limits (%#)', (expectedMessage, overrides) => {
     expect(getErrorMessages(overrides)).toEqual([expectedMessage]);
   });
 });

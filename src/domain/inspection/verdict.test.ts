@@ -76,7 +76,7 @@ describe('getVerdict', () => {
     });
   });
 
-  it('accepts a count in the gap of reduced plan 32 2/5, and returns the next lot to normal', () => {
+  it('returns accept with a warning for a count in the gap of reduced plan 32 2/5', () => {
     expect(getCompletedVerdict([['major', 3]], { inspectionType: 'reduced' })).toMatchObject({
       outcome: 'accept',
       warnings: [

@@ -20,12 +20,12 @@ describe('getRiskCurve', () => {
     });
   });
 
-  it('has round ticks and starts the marker at twice the AQL', () => {
-    expect(buildCurve()).toMatchObject({
-      tickRates: [0, 4, 8, 12, 16],
-      rateStep: 0.5,
-      initialRate: 5,
-    });
+  it('has round ticks and a round step', () => {
+    expect(buildCurve()).toMatchObject({ tickRates: [0, 4, 8, 12, 16], rateStep: 0.5 });
+  });
+
+  it('starts the marker at twice the AQL', () => {
+    expect(buildCurve().initialRate).toBe(5);
   });
 
   it.each([

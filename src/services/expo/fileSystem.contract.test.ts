@@ -57,10 +57,15 @@ describe.each([
     expect(await readFile(fileUri)).toEqual([9]);
   });
 
-  it('returns the size and the base64 text of a file', async () => {
+  it('returns the size of a file', async () => {
     await writeFile(fileUri, [255, 216, 255]);
 
     expect(await fileSystem.getFileSize(fileUri)).toBe(3);
+  });
+
+  it('returns the base64 text of a file', async () => {
+    await writeFile(fileUri, [255, 216, 255]);
+
     expect(await fileSystem.readBase64(fileUri)).toBe('/9j/');
   });
 
@@ -167,12 +172,15 @@ describe.each([
     expect(await fileSystem.hasFile(fileUri)).toBe(false);
   });
 
-  it('deletes nested files, and resolves when a directory is deleted twice', async () => {
+  it('deletes the nested files of a directory', async () => {
     await writeFile(nestedFileUri, [1]);
 
     await fileSystem.deleteDirectory(directoryUri);
-    await fileSystem.deleteDirectory(directoryUri);
 
     expect(await fileSystem.hasFile(nestedFileUri)).toBe(false);
+  });
+
+  it('resolves when the directory to delete is missing', async () => {
+    await expect(fileSystem.deleteDirectory(directoryUri)).resolves.toBeUndefined();
   });
 });
