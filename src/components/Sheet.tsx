@@ -8,7 +8,7 @@ import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Re
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, sizes, spacing, useTheme } from '../theme';
+import { durations, radius, sizes, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -72,8 +72,9 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const onClosedRef = useRef<() => void>(undefined);
 
-  // Unlike `close`, `forceClose` cannot be interrupted by a second touch.
-  const slideDown = (): void => sheetRef.current?.forceClose();
+  // Unlike `close`, `forceClose` cannot be interrupted by a second touch. The default spring
+  // settles slowly on iOS, and the overlay blocks touches until it has.
+  const slideDown = (): void => sheetRef.current?.forceClose({ duration: durations.short });
 
   useImperativeHandle(ref, () => ({
     slideDown(onClosed) {

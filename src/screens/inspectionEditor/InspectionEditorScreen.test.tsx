@@ -96,6 +96,15 @@ describe('a new inspection', () => {
     expect(screen.getByText('Enter a whole number from 2 to 10,000,000')).toBeOnTheScreen();
   });
 
+  it('shows a counter only on a field that nears its limit', async () => {
+    const app = await openNewInspection();
+
+    await fillFields(app, { Title: 'x'.repeat(150), Supplier: 'x'.repeat(149) });
+
+    expect(screen.getByText('150/200')).toBeOnTheScreen();
+    expect(screen.queryByText('149/200')).toBeNull();
+  });
+
   it('shows the counter and keeps the text when the title is too long', async () => {
     const app = await openNewInspection();
     await fillFields(app, { Title: 'x'.repeat(201), 'Lot size': '1000' });
@@ -217,6 +226,14 @@ describe('Edit header', () => {
     const dialog = await findDialog();
     expect(dialog.getByText('Change the verdict from Pending to Reject?')).toBeOnTheScreen();
     expect(dialog.getByText(/After: 5 major found; the limit is 1/)).toBeOnTheScreen();
+  });
+
+  it('does not show Save as busy while the confirmation is open', async () => {
+    await saveRejectingLotSize();
+
+    await findDialog();
+
+    expect(screen.getByLabelText('Save', { includeHiddenElements: true })).not.toBeBusy();
   });
 
   it.each([

@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Field } from '../../components/Field';
+import { getNextKeyProps } from '../../components/nextKeyProps';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
@@ -51,9 +52,7 @@ export function ReportCard(): ReactElement {
         label="Inspector name"
         autoCapitalize="words"
         autoComplete="name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => companyRef.current?.focus()}
+        {...getNextKeyProps(() => companyRef.current?.focus())}
       />
       <TextField
         {...company}
@@ -61,9 +60,7 @@ export function ReportCard(): ReactElement {
         label="Company"
         autoCapitalize="words"
         textContentType="organizationName"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => contactRef.current?.focus()}
+        {...getNextKeyProps(() => contactRef.current?.focus())}
       />
       <TextField
         {...contact}
