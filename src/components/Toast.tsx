@@ -4,9 +4,21 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { contentColumn, durations, fixedColors, radius, shadows, sizes, spacing } from '../theme';
+import {
+  contentColumn,
+  durations,
+  fixedColors,
+  radius,
+  shadows,
+  sizes,
+  spacing,
+  useFontScale,
+} from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** With large text, the action moves below a message that would be narrower than this. */
+const MIN_MESSAGE_WIDTH = 120;
 
 export interface ToastContent {
   message: string;
@@ -30,6 +42,7 @@ export function Toast({
   onClose,
 }: ToastProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const fontScale = useFontScale();
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
@@ -39,7 +52,9 @@ export function Toast({
       ]}
     >
       <Animated.View role="status" entering={FadeIn.duration(durations.short)} style={styles.toast}>
-        <AppText style={styles.message}>{message}</AppText>
+        <AppText style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+          {message}
+        </AppText>
         {action && (
           <Touchable
             aria-label={action.label}
@@ -68,6 +83,8 @@ const styles = StyleSheet.create({
   },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     minHeight: sizes.control,
     borderRadius: radius.card,
@@ -75,11 +92,16 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   message: {
-    flex: 1,
+    flexGrow: 1,
     color: fixedColors.toastText,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  action: {
+    alignSelf: 'stretch',
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   actionLabel: { color: fixedColors.toastAction },
 });

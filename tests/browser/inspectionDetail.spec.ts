@@ -53,6 +53,20 @@ for (const size of ['small', 'phone', 'large-text'] as const) {
   });
 }
 
+test('keeps the rows in position when a second class reaches its limit', async ({ page }) => {
+  await openMugs(page, DISPLAYS['large-text'].fontScale);
+  await getButton(page, 'Add one to Chip on rim').click({ clickCount: 3 });
+  const increment = getButton(page, 'Add one to Pinholes in glaze');
+  await increment.click({ clickCount: 4 });
+  const expectedBox = await increment.boundingBox();
+
+  await increment.click();
+
+  await expect(page.getByTestId('verdict')).toContainText('11 minor found');
+  await waitForStableDom(page);
+  expect(await increment.boundingBox()).toEqual(expectedBox);
+});
+
 test('counts each of ten fast taps on the lowest visible +1', async ({ page }) => {
   await openMugs(page);
   const { name, x, y } = await findLowestIncrement(page);

@@ -9,8 +9,6 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 
-export const MIN_TILE_SIZE = 72;
-
 const SOURCE_APPEARANCES: Record<PhotoSource, { label: string; icon: IconName }> = {
   camera: { label: 'Camera', icon: 'camera' },
   gallery: { label: 'Gallery', icon: 'images-outline' },
@@ -47,10 +45,10 @@ export function PhotoSourceTile({ session, source }: PhotoSourceTileProps): Reac
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minHeight: MIN_TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingVertical: 6,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderRadius: radius.button,

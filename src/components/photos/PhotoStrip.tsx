@@ -8,17 +8,23 @@ import { Spinner } from '../Spinner';
 import { Touchable } from '../Touchable';
 import { PhotoCard } from './PhotoCard';
 import { getPhotoLabel } from './photoLabel';
-import { MIN_TILE_SIZE, PhotoSourceTile } from './PhotoSourceTile';
+import { PhotoSourceTile } from './PhotoSourceTile';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { PhotoViewer } from './PhotoViewer';
 
 /** The width that "Camera" needs at 100% text. */
 const LABEL_WIDTH = 52;
+const TILE_WIDTH = 72;
+/** Fits Camera, Gallery and two photos in one row, with smaller tiles on a narrow phone. */
+const MIN_COLUMN_COUNT = 4;
 
 /** The open editor's photos. The strip wraps, so that Camera and a new photo are both in view. */
 export function PhotoStrip({ session }: { session: EditorSession }): ReactElement {
   const { colors } = useTheme();
-  const columnCount = useColumnCount(Math.max(MIN_TILE_SIZE, LABEL_WIDTH * useFontScale()));
+  const columnCount = Math.min(
+    Math.max(MIN_COLUMN_COUNT, useColumnCount(TILE_WIDTH)),
+    useColumnCount(LABEL_WIDTH * useFontScale()),
+  );
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const { photos, pendingImages } = session;
   return (

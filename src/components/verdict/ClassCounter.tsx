@@ -74,7 +74,7 @@ export function ClassCounter({ result }: { result: ClassResult }): ReactElement 
       <AppText weight="semibold" tone={plan ? severity : 'secondary'} maxFontSizeMultiplier={1.6}>
         {SEVERITY_LABELS[severity]}
       </AppText>
-      <AppText variant="caption" tone="secondary" isCentered maxFontSizeMultiplier={1.6}>
+      <AppText variant="caption" tone="secondary" isCentered maxFontSizeMultiplier={1.4}>
         {limitText}
       </AppText>
     </View>

@@ -8,16 +8,18 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { VERDICT_APPEARANCES } from '../VerdictBadge';
 
-/** Room for a reason of two lines, so that the rows below stay put when +1 changes the verdict. */
-const TEXT_HEIGHT = typography.heading.lineHeight + 2 * typography.caption.lineHeight;
+const REASON_LINE_COUNT = 2;
+const TEXT_HEIGHT =
+  typography.heading.lineHeight + REASON_LINE_COUNT * typography.caption.lineHeight;
 
 interface VerdictBandProps {
   verdict: Verdict;
   /** Follows the reason, such as "completed 16:20". */
   suffix: string | null;
+  isHeightFixed: boolean;
 }
 
-export function VerdictBand({ verdict, suffix }: VerdictBandProps): ReactElement {
+export function VerdictBand({ verdict, suffix, isHeightFixed }: VerdictBandProps): ReactElement {
   const { outcome, reason } = verdict;
   const { tone, icon } = VERDICT_APPEARANCES[outcome];
   const { tones } = useTheme();
@@ -35,7 +37,11 @@ export function VerdictBand({ verdict, suffix }: VerdictBandProps): ReactElement
         <AppText variant="heading" weight="bold" tone={tone}>
           {VERDICT_LABELS[outcome]}
         </AppText>
-        <AppText variant="caption" tone={tone}>
+        <AppText
+          variant="caption"
+          tone={tone}
+          numberOfLines={isHeightFixed ? REASON_LINE_COUNT : undefined}
+        >
           {suffix ? `${reason} · ${suffix}` : reason}
         </AppText>
       </View>

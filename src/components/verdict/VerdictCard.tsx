@@ -21,6 +21,8 @@ import { VerdictBand } from './VerdictBand';
 interface VerdictCardProps {
   inspection: Inspection;
   verdict: Verdict;
+  /** Shortens a long reason, so that the rows below stay in position when +1 changes it. */
+  isHeightFixed?: boolean;
 }
 
 function formatCompletion({ completedAt, inspectionDate }: Inspection): string | null {
@@ -29,12 +31,20 @@ function formatCompletion({ completedAt, inspectionDate }: Inspection): string |
   return `completed ${isSameDay ? formatTime(completedAt) : formatDate(completedAt)}`;
 }
 
-export function VerdictCard({ inspection, verdict }: VerdictCardProps): ReactElement {
+export function VerdictCard({
+  inspection,
+  verdict,
+  isHeightFixed = false,
+}: VerdictCardProps): ReactElement {
   const { lotSize, level, codeLetter, inspectionType } = inspection;
   const sampleSize = getTotalSampleSize(getClassPlans(inspection));
   return (
     <Card isFlush>
-      <VerdictBand verdict={verdict} suffix={formatCompletion(inspection)} />
+      <VerdictBand
+        verdict={verdict}
+        suffix={formatCompletion(inspection)}
+        isHeightFixed={isHeightFixed}
+      />
       <View style={styles.counters}>
         {verdict.classResults.map((result) => (
           <ClassCounter key={result.severity} result={result} />

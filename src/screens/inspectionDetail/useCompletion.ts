@@ -68,7 +68,7 @@ export function useCompletion(inspection: Inspection): Completion {
       haptics.playEffect('warning');
       return dialog.showMessage({
         title: REFUSAL_MESSAGES.unclassifiedDefects,
-        message: `${subject} no severity. Tap each one marked Unclassified and choose one.`,
+        message: `${subject} no severity. Unclassified defects are first in the list: tap one to choose its severity.`,
       });
     }
 

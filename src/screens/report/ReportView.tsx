@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { BottomBarButton } from '../../components/BottomBarButton';
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -16,8 +16,8 @@ import { ReportNotices } from './ReportNotices';
 import { useReportExport } from './useReportExport';
 import { useReportFile } from './useReportFile';
 
-/** At 100% text. With less room than this, the two buttons stack. */
-const MIN_BUTTON_WIDTH = 144;
+/** Fits "Preparing" at 100% text, so that the bar stays as it is when the label becomes "Share". */
+const SHARE_BUTTON_WIDTH = 130;
 
 interface ReportViewProps {
   inspection: Inspection;
@@ -29,7 +29,7 @@ export function ReportView({ inspection, contentHash }: ReportViewProps): ReactE
     inspection.id,
   );
   const { share, showPages } = useReportFile();
-  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * useFontScale() }];
+  const fontScale = useFontScale();
 
   const currentExport = getCurrentExport(inspection.exports, contentHash);
   const earlierExports = inspection.exports.filter(
@@ -42,25 +42,23 @@ export function ReportView({ inspection, contentHash }: ReportViewProps): ReactE
 
   const actions = hasPreview ? (
     <>
-      <Button
+      <BottomBarButton
         label="Regenerate"
         icon="refresh-outline"
         variant="outlined"
-        size="main"
         isDisabled={isBuilding}
         onPress={regenerate}
-        style={buttonStyle}
       />
       <Button
         label={isBuilding ? 'Preparing' : 'Share'}
         icon="share-outline"
         isBusy={isBuilding}
         onPress={() => readyReport && share(readyReport.reportExport)}
-        style={buttonStyle}
+        style={{ flexGrow: 2, flexBasis: SHARE_BUTTON_WIDTH * fontScale }}
       />
     </>
   ) : (
-    <Button label="Retry" icon="refresh-outline" onPress={retry} style={styles.button} />
+    <BottomBarButton label="Retry" icon="refresh-outline" onPress={retry} />
   );
 
   return (
@@ -90,7 +88,3 @@ export function ReportView({ inspection, contentHash }: ReportViewProps): ReactE
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1 },
-});

@@ -6,6 +6,6 @@ export const SIGNER_LABELS = {
   factory: {
     title: 'Factory',
     name: 'Representative’s name',
-    signature: 'Representative’s signature',
+    signature: 'Factory’s signature',
   },
 };

@@ -22,7 +22,7 @@ function shortenDescription(description: string): string {
     : description;
 }
 
-/** Repeats a rejection, because the verdict may be scrolled out of view. */
+/** Repeats a rejection, because a screen reader may cut off the verdict to speak this message. */
 function getIncrementMessage(inspection: Inspection, defect: Defect): string {
   const { severity, description, quantity } = defect;
   const classResult = getVerdict(inspection).classResults.find((row) => row.severity === severity);

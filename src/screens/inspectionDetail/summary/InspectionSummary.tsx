@@ -18,15 +18,16 @@ export function InspectionSummary({ inspection }: { inspection: Inspection }): R
   const navigation = useNavigation();
   const { markComplete } = useCompletion(inspection);
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const isDraft = inspection.status === 'draft';
   const verdict = getVerdict(inspection);
   return (
     <View style={styles.summary}>
-      <VerdictCard inspection={inspection} verdict={verdict} />
+      <VerdictCard inspection={inspection} verdict={verdict} isHeightFixed={isDraft} />
       <VerdictNotices verdict={verdict} checks={inspection.checks} />
       {inspection.signOff && (
         <SignOffRow inspectionId={inspection.id} signOff={inspection.signOff} />
       )}
-      {inspection.status === 'draft' && (
+      {isDraft && (
         <View style={styles.buttons}>
           <Button
             label="Mark complete"
