@@ -24,6 +24,15 @@ body {
   height: 100%;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. With `display: none`, a list measures every row
+ * as 0 pixels high and so renders all of them.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone's scroll indicators take no space. */
 * {
   scrollbar-width: none;
