@@ -125,3 +125,16 @@ test('keeps the verdict and one set of tabs in view when the list is scrolled', 
   await expect(page.getByRole('tablist', { name: 'Sections' })).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('tablist', { name: 'Sections' })).toHaveCount(1);
 });
+
+test('moves through a measurement’s fields with the return key', async ({ page }) => {
+  await openPreview(page, { scenario: 'demo' });
+  await openSection(page, /^Checks/);
+  await pressButton(page, /^Matches approved sample/);
+  await pressButton(page, 'Add measurement');
+  await getField(page, 'Nominal value').focus();
+
+  for (const name of ['Unit', 'Tolerance below', 'Tolerance above', 'Reading 1']) {
+    await page.keyboard.press('Enter');
+    await expect(getField(page, name)).toBeFocused();
+  }
+});

@@ -35,7 +35,7 @@ export function PhotoSourceTile({ session, source }: PhotoSourceTileProps): Reac
       style={[styles.tile, { borderColor: color, backgroundColor: tint }]}
     >
       <Icon name={icon} size={24} tone="primary" />
-      <AppText variant="label" tone="primary">
+      <AppText variant="label" tone="primary" maxFontSizeMultiplier={1.8}>
         {label}
       </AppText>
     </Touchable>

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildDefect, buildPhoto } from '../../../tests/builders/inspectionBuilders';
-import { openMugs, pressInDialog } from '../../../tests/support/inspectorSteps';
+import { MUGS_CARD, openMugs, pressInDialog } from '../../../tests/support/inspectorSteps';
 import { findDialog, flushUpdates } from '../../../tests/support/renderApp';
 import { createCheck } from '../../domain/checks/check';
 
@@ -56,7 +56,7 @@ describe('+1', () => {
     for (let tapIndex = 0; tapIndex < 5; tapIndex += 1) fireEvent.press(button);
     await flushUpdates();
     await app.relaunch();
-    await app.press(/^Stoneware mugs/);
+    await app.press(MUGS_CARD);
 
     expect(screen.getByText('× 6')).toBeOnTheScreen();
   });
