@@ -168,8 +168,6 @@ it('says how many inspections were added before a failure', async () => {
   await press('Restore');
 
   expect(
-    await screen.findByText(
-      '1 inspection was added. Restore the same backup again to finish.',
-    ),
+    await screen.findByText('1 inspection was added. Restore the same backup again to finish.'),
   ).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ import type { TextInput } from 'react-native';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Field } from '../../components/Field';
-import { getNextKeyProps } from '../../components/nextKeyProps';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { useActions, useAppState } from '../../providers/AppStoreProvider';
@@ -52,7 +51,9 @@ export function ReportCard(): ReactElement {
         label="Inspector name"
         autoCapitalize="words"
         autoComplete="name"
-        {...getNextKeyProps(() => companyRef.current?.focus())}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => companyRef.current?.focus()}
       />
       <TextField
         {...company}
@@ -60,7 +61,9 @@ export function ReportCard(): ReactElement {
         label="Company"
         autoCapitalize="words"
         textContentType="organizationName"
-        {...getNextKeyProps(() => contactRef.current?.focus())}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => contactRef.current?.focus()}
       />
       <TextField
         {...contact}
