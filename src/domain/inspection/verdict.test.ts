@@ -46,7 +46,7 @@ describe('getVerdict', () => {
         ['minor', 9],
         ['major', 6],
       ]).reason,
-    ).toBe('6 major found; the limit is 5 · 9 minor found; the limit is 7');
+    ).toBe('6 major found; the limit is 5. Also 9 minor found; the limit is 7');
   });
 
   it('returns pending for a draft within its limits', () => {

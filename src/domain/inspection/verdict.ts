@@ -27,7 +27,7 @@ export interface ClassResult {
 
 export interface Verdict {
   outcome: VerdictOutcome;
-  /** One clause without a final full stop, such as "8 major found; the limit is 7". */
+  /** Has no final full stop, as in "8 major found; the limit is 7". */
   reason: string;
   /** Sentences to show beside the verdict wherever it is explained. */
   warnings: string[];
@@ -76,7 +76,7 @@ function getOutcome(
 ): Pick<Verdict, 'outcome' | 'reason'> {
   const rejectionReasons = getRejectionReasons(classResults);
   if (rejectionReasons.length > 0) {
-    return { outcome: 'reject', reason: rejectionReasons.join(' · ') };
+    return { outcome: 'reject', reason: rejectionReasons.join('. Also ') };
   }
   if (unclassifiedCount > 0) {
     const subject = formatCount(unclassifiedCount, 'defect still needs', 'defects still need');
