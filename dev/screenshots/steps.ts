@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { waitForStableDom } from './openPreview';
+
 /** A string `name` must equal the whole accessible name. */
 export function getButton(container: Page | Locator, name: string | RegExp): Locator {
   return container.getByRole('button', { name, exact: true });
@@ -52,6 +54,8 @@ export async function scrollToTop(page: Page, text: string | RegExp): Promise<vo
 export async function openSection(page: Page, name: RegExp, title?: RegExp): Promise<void> {
   await openInspection(page, title);
   await page.getByRole('tab', { name }).click();
+  // The next click would interrupt the scroll to the section.
+  await waitForStableDom(page);
 }
 
 export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
