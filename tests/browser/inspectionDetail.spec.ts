@@ -88,6 +88,33 @@ test('scrolls to the row of a newly saved defect', async ({ page }) => {
   await expect(getButton(page, /^Glaze run, /)).toBeInViewport({ ratio: 1 });
 });
 
+test('keeps the scroll position when a defect is opened and closed', async ({ page }) => {
+  await openMugs(page);
+  const row = getButton(page, /^Dark spots inside, /);
+  await row.scrollIntoViewIfNeeded();
+  await waitForStableDom(page);
+  const expectedBox = await row.boundingBox();
+
+  await row.click();
+  await pressButton(page, 'Cancel');
+  await waitForStableDom(page);
+
+  expect(await row.boundingBox()).toEqual(expectedBox);
+});
+
+test('scrolls back to the verdict when the status changes', async ({ page }) => {
+  await page.setViewportSize(DISPLAYS.small.viewport);
+  await openPreview(page, { scenario: 'demo' });
+  await openInspection(page, /^Bamboo serving trays/);
+  await page.getByTestId('verdict').hover();
+  await page.mouse.wheel(0, 900);
+  await page.getByTestId('verdict-strip').waitFor();
+
+  await pressButton(page, 'Reopen');
+
+  await expect(page.getByTestId('verdict')).toBeInViewport({ ratio: 1 });
+});
+
 test('shows the newest photo and Camera together when a defect has many photos', async ({
   page,
 }) => {

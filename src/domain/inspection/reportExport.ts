@@ -91,8 +91,8 @@ export function addExport(
   exports: readonly ReportExport[],
   newExport: ReportExport,
 ): ReportExport[] {
-  const keptExports = exports.filter(
+  const retainedExports = exports.filter(
     ({ isDraft, revision }) => !isDraft && revision !== newExport.revision,
   );
-  return [...keptExports, newExport];
+  return [...retainedExports, newExport];
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -55,6 +55,11 @@ export function DetailList({
   const isDraft = inspection.status === 'draft';
   const defects = section === 'defects' ? sortDefects(inspection.defects) : [];
   const SectionFooter = SECTION_FOOTERS[section];
+
+  // Completing or reopening changes the verdict, whose card may be scrolled out of view.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }, [isDraft, isMotionReduced]);
 
   const openDefect = useCallback(
     ({ id: defectId, inspectionId }: Defect) => {

@@ -33,9 +33,9 @@ function Detail({ icon, text }: { icon: IconName; text: string }): ReactElement 
 
 export function RestoreSummary({ preview, keepBothIds }: RestoreSummaryProps): ReactElement {
   const { createdAt, additions, conflicts, presentCount, missingFileCount } = preview;
-  const keptConflicts = conflicts.filter(({ inspection }) => keepBothIds.has(inspection.id));
+  const copiedConflicts = conflicts.filter(({ inspection }) => keepBothIds.has(inspection.id));
   const counts = countContents(
-    [...additions, ...keptConflicts].map(({ inspection }) => inspection),
+    [...additions, ...copiedConflicts].map(({ inspection }) => inspection),
   );
   const settingNames = formatSettingNames(preview.settings);
   const repairedCount = preview.repairedFilePaths.length;

@@ -49,10 +49,10 @@ export async function applyRestore(
     await progress.advance(1);
   }
 
-  const keptCopies = plan.conflicts
+  const conflictCopies = plan.conflicts
     .filter(({ inspection }) => keepBothIds.has(inspection.id))
     .map(({ inspection }) => ({ inspection, needsCopy: true }));
-  const additions = [...plan.additions, ...keptCopies];
+  const additions = [...plan.additions, ...conflictCopies];
   progress.setTotal(stagedFilePaths.size + additions.length);
 
   for (const filePath of plan.repairedFilePaths) await adoptStagedFile(filePath, filePath);
