@@ -33,6 +33,8 @@ function createPhoneProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores one process runs every suite, and its heap grows with each.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...commonOptions,
