@@ -13,6 +13,7 @@ export const SCENARIO_DESCRIPTIONS = {
   'low-space': 'The demo with 120 MB free',
   'storage-full': 'The demo on a full disk: every write fails',
   'corrupt-record': 'The demo with one unreadable record',
+  'corrupt-settings': 'The demo with unreadable settings',
   'store-unreadable': 'Every read of the records fails',
   'store-pending': 'Reading the records never finishes',
   'screen-crash': 'The demo, in which opening the date picker crashes the screen',

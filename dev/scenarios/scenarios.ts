@@ -1,7 +1,7 @@
 import { v7 as createId } from 'uuid';
 
 import { getAllPhotos, type Inspection } from '../../src/domain/inspection/inspection';
-import { INSPECTION_KEY_PREFIX } from '../../src/storage/storedValues';
+import { INSPECTION_KEY_PREFIX, SETTINGS_KEY } from '../../src/storage/storedValues';
 import type { BrowserServices } from '../browser/browserServices';
 import { DEMO_SETTINGS } from './demoInspections';
 import {
@@ -108,6 +108,12 @@ export const SCENARIOS: Record<ScenarioName, Scenario> = {
     async seed(services) {
       await seedDraftDemo(services);
       await services.keyValueStorage.setItem(INSPECTION_KEY_PREFIX + createId(), '{"schemaVer');
+    },
+  },
+  'corrupt-settings': {
+    async seed(services) {
+      await seedDraftDemo(services);
+      await services.keyValueStorage.setItem(SETTINGS_KEY, '{"schemaVer');
     },
   },
   'store-unreadable': { seed: seedDraftDemo, fault: rejectRecordReads },

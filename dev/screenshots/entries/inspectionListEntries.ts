@@ -16,6 +16,12 @@ export const entries: ScreenshotEntry[] = [
   { name: 'list-large-numbers', scenario: 'large-numbers' },
   { name: 'list-low-space', scenario: 'low-space' },
   { name: 'list-corrupt-record', scenario: 'corrupt-record' },
+  { name: 'list-corrupt-settings', scenario: 'corrupt-settings' },
+  {
+    name: 'list-replace-settings',
+    scenario: 'corrupt-settings',
+    steps: (page) => pressButton(page, 'Replace settings'),
+  },
   { name: 'list-recovered-photos', scenario: 'recovered-photos' },
   {
     name: 'list-no-matches',
